@@ -1,0 +1,33 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/react-native-skia',
+  '@gorhom',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'nanoid',
+];
+
+const project = (platform, folder) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/src/__tests__/helpers/skiaEnvironment.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/helpers/setup.ts'],
+  testMatch: [`<rootDir>/src/__tests__/${folder}**/*.test.{ts,tsx}`],
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [project('ios', ''), project('android', 'screens/')],
+};

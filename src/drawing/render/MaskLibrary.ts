@@ -1,0 +1,48 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { decodeImage } from './pixels';
+
+/** A project's fill masks, by path. They rest as PNG bytes and are decoded only while drawn. */
+export class MaskLibrary {
+  private readonly masks = new Map<string, SkImage | Uint8Array>();
+
+  /** Takes over an image, so that its colour can show before any PNG is made. */
+  add(path: string, mask: SkImage | Uint8Array): void {
+    this.remove(path);
+    this.masks.set(path, mask);
+  }
+
+  has(path: string): boolean {
+    return this.masks.has(path);
+  }
+
+  paths(): string[] {
+    return [...this.masks.keys()];
+  }
+
+  png(path: string): Uint8Array | undefined {
+    const mask = this.masks.get(path);
+    if (!mask || mask instanceof Uint8Array) return mask;
+    const bytes = mask.encodeToBytes();
+    this.add(path, bytes);
+    return bytes;
+  }
+
+  /** Lends the decoded mask. A missing or damaged one gives undefined. */
+  withImage<Result>(path: string, read: (mask: SkImage) => Result): Result | undefined {
+    const mask = this.masks.get(path);
+    if (!(mask instanceof Uint8Array)) return mask && read(mask);
+    const image = decodeImage(mask);
+    if (!image) return undefined;
+    try {
+      return read(image);
+    } finally {
+      image.dispose();
+    }
+  }
+
+  remove(path: string): void {
+    const mask = this.masks.get(path);
+    if (mask && !(mask instanceof Uint8Array)) mask.dispose();
+    this.masks.delete(path);
+  }
+}

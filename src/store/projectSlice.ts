@@ -1,0 +1,131 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import { artOf, timingOf } from '../animation/frames';
+import { UNDO_STEPS } from '../config/limits';
+import type { FrameArt, FrameDrawing, FrameTiming } from '../types/frame';
+import type { Project } from '../types/project';
+
+export interface FrameHistory {
+  past: FrameArt[];
+  future: FrameArt[];
+}
+
+export interface ProjectState {
+  project: Project | null;
+  currentFrameId: string | null;
+  /** The frames that are in memory. The rest load on demand. */
+  drawings: Record<string, FrameDrawing>;
+  history: Record<string, FrameHistory>;
+}
+
+export type ProjectOptions = Omit<Project, 'id' | 'frameOrder' | 'frameTiming'>;
+
+const CLOSED: ProjectState = { project: null, currentFrameId: null, drawings: {}, history: {} };
+const NO_HISTORY: FrameHistory = { past: [], future: [] };
+
+// Immer skips what is frozen; otherwise each edit would walk every point of the frame.
+const sealed = <Value>(value: Value): Value => Object.freeze(value);
+
+/** Puts other art in a frame, with the history that `step` makes of the art it replaces. */
+function stepFrame(
+  state: ProjectState,
+  frameId: string,
+  step: (art: FrameArt, history: FrameHistory) => [FrameArt | undefined, FrameHistory],
+): void {
+  const { drawings, history } = original(state) ?? state;
+  const drawing = drawings[frameId];
+  if (!drawing) return;
+  const [art, nextHistory] = step(artOf(drawing), history[frameId] ?? NO_HISTORY);
+  if (!art) return;
+  state.drawings[frameId] = sealed({ ...drawing, ...artOf(art) });
+  state.history[frameId] = sealed(nextHistory);
+}
+
+const slice = createSlice({
+  name: 'project',
+  initialState: CLOSED,
+  reducers: {
+    projectOpened: (_, { payload }: PayloadAction<Project>) => ({
+      ...CLOSED,
+      project: sealed(payload),
+      currentFrameId: payload.frameOrder[0],
+    }),
+    projectClosed: () => CLOSED,
+    projectChanged(state, { payload }: PayloadAction<Partial<ProjectOptions>>) {
+      if (state.project) Object.assign(state.project, payload);
+    },
+    drawingLoaded(state, { payload }: PayloadAction<FrameDrawing>) {
+      state.drawings[payload.id] ??= sealed(payload);
+    },
+    frameSelected(state, { payload }: PayloadAction<string>) {
+      state.currentFrameId = payload;
+    },
+    /** One undo step. */
+    artEdited(state, { payload }: PayloadAction<{ frameId: string; art: FrameArt }>) {
+      stepFrame(state, payload.frameId, (art, { past }) => [
+        payload.art,
+        { past: [...past, art].slice(-UNDO_STEPS), future: [] },
+      ]);
+    },
+    undone(state) {
+      stepFrame(state, state.currentFrameId ?? '', (art, { past, future }) => [
+        past[past.length - 1],
+        { past: past.slice(0, -1), future: [art, ...future] },
+      ]);
+    },
+    redone(state) {
+      stepFrame(state, state.currentFrameId ?? '', (art, { past, future }) => [
+        future[0],
+        { past: [...past, art], future: future.slice(1) },
+      ]);
+    },
+    frameInserted(
+      state,
+      { payload }: PayloadAction<{ drawing: FrameDrawing; index: number; timing?: FrameTiming }>,
+    ) {
+      const { drawing, index, timing } = payload;
+      if (!state.project) return;
+      state.project.frameOrder.splice(index, 0, drawing.id);
+      if (timing) state.project.frameTiming[drawing.id] = timing;
+      state.drawings[drawing.id] = sealed(drawing);
+      state.currentFrameId = drawing.id;
+    },
+    frameRemoved(state, { payload: frameId }: PayloadAction<string>) {
+      const order = state.project?.frameOrder ?? [];
+      const index = order.indexOf(frameId);
+      if (index < 0 || order.length === 1) return;
+      order.splice(index, 1);
+      delete state.project?.frameTiming[frameId];
+      if (state.currentFrameId === frameId) state.currentFrameId = order[Math.max(0, index - 1)];
+    },
+    frameMoved(state, { payload }: PayloadAction<{ from: number; to: number }>) {
+      const order = state.project?.frameOrder;
+      order?.splice(payload.to, 0, ...order.splice(payload.from, 1));
+    },
+    timingChanged(
+      { project },
+      { payload }: PayloadAction<{ frameIds: string[]; timing: Partial<FrameTiming> }>,
+    ) {
+      if (!project) return;
+      for (const id of payload.frameIds) {
+        project.frameTiming[id] = { ...timingOf(project, id), ...payload.timing };
+      }
+    },
+  },
+});
+
+export const projectReducer = slice.reducer;
+export const {
+  projectOpened,
+  projectClosed,
+  projectChanged,
+  drawingLoaded,
+  frameSelected,
+  artEdited,
+  undone,
+  redone,
+  frameInserted,
+  frameRemoved,
+  frameMoved,
+  timingChanged,
+} = slice.actions;

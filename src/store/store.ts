@@ -1,0 +1,23 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import type { EnhancedStore } from '@reduxjs/toolkit';
+import { projectReducer } from './projectSlice';
+import { settingsReducer } from './settingsSlice';
+import { toolsReducer } from './toolsSlice';
+
+const reducer = combineReducers({
+  project: projectReducer,
+  tools: toolsReducer,
+  settings: settingsReducer,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppStore = EnhancedStore<RootState>;
+
+export function createAppStore(): AppStore {
+  return configureStore({
+    reducer,
+    // These checks walk every point of every stroke on each action.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+}

@@ -1,0 +1,82 @@
+import type { Box, Point } from './geometry';
+
+export const BRUSH_STYLES = [
+  'pen',
+  'pencil',
+  'ink',
+  'fountain',
+  'marker',
+  'crayon',
+  'watercolor',
+] as const;
+export type BrushStyle = (typeof BRUSH_STYLES)[number];
+
+export const SHAPE_KINDS = ['line', 'arrow', 'rect', 'ellipse'] as const;
+export type ShapeKind = (typeof SHAPE_KINDS)[number];
+
+/** Already smoothed, in paper pixels. Pressure is 0–1, after the response curve. */
+export interface StrokePoint extends Point {
+  pressure: number;
+}
+
+interface Mark {
+  id: string;
+  /** Its place in the frame's history. Each of a frame's lists is sorted by it. */
+  order: number;
+  /** `#RRGGBB`. */
+  color: string;
+}
+
+export interface Stroke extends Mark {
+  kind: 'brush' | 'eraser' | ShapeKind;
+  /** Null unless `kind` is `brush`. */
+  brushStyle: BrushStyle | null;
+  /** The width in paper pixels at half pressure. */
+  size: number;
+  /** A shape holds only the two ends of its drag. */
+  points: StrokePoint[];
+  closed: boolean;
+}
+
+export interface Fill extends Mark {
+  seedX: number;
+  seedY: number;
+  /** A PNG whose alpha is the filled area. It never changes, so frames may share it. */
+  maskPath: string;
+  /** Where the mask lies on the paper. */
+  bounds: Box;
+  /** A fill of `paper` lies under the line art; a fill of `ink` recolours it. */
+  target: 'paper' | 'ink';
+}
+
+/** `x` and `y` are the middle of the text; `rotation` is in degrees, clockwise. */
+export interface TextItem extends Mark, Point {
+  text: string;
+  rotation: number;
+  fontSize: number;
+}
+
+export type FrameItem = Stroke | Fill | TextItem;
+
+/** Never changed in place: caches and undo compare these lists and their items by identity. */
+export interface FrameArt {
+  strokes: Stroke[];
+  fills: Fill[];
+  texts: TextItem[];
+}
+
+/** The part of a frame that has a file of its own and loads on demand. */
+export interface FrameDrawing extends FrameArt {
+  id: string;
+  projectId: string;
+  wiggleSeed: number;
+  rasterCachePath: string | null;
+}
+
+/** The part of a frame that is kept with the project, so that playback can be planned at once. */
+export interface FrameTiming {
+  hold: number;
+  wiggle: boolean;
+}
+
+export interface Frame extends FrameDrawing, FrameTiming {}

@@ -1,0 +1,29 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Box extends Point, Size {}
+
+/** A window of pixels onto the paper: pixel = paper × scale − (x, y). The box is whole pixels. */
+export interface RasterView extends Box {
+  scale: number;
+}
+
+/** What the editor looks at. It holds no screen size, so it survives rotating the device. */
+export interface Viewport {
+  /** 1 fits the paper. */
+  zoom: number;
+  /** The paper position in the middle of the drawing area. */
+  center: Point;
+}
+
+/** Where the paper lies in the drawing area: screen point = paper × scale + (x, y). */
+export interface Placement extends Point {
+  scale: number;
+}

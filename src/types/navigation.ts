@@ -1,0 +1,10 @@
+export type RouteParams = {
+  Gallery: undefined;
+  Templates: undefined;
+  Settings: undefined;
+  Upgrade: undefined;
+  /** These three work on the open project, which is opened before going to the editor. */
+  Editor: undefined;
+  Preview: undefined;
+  Export: undefined;
+};

@@ -1,0 +1,39 @@
+import type { FrameTiming } from './frame';
+
+export const ASPECTS = ['square', 'portrait', 'landscape'] as const;
+export type Aspect = (typeof ASPECTS)[number];
+
+export const PLAY_MODES = ['forward', 'reverse', 'pingpong'] as const;
+export type PlayMode = (typeof PLAY_MODES)[number];
+
+export interface TraceUnderlay {
+  projectId: string;
+  imagePath: string;
+  opacity: number;
+  /** The photo's middle in paper pixels, its scale (1 fits the paper) and degrees clockwise. */
+  transform: { x: number; y: number; scale: number; rotation: number };
+}
+
+/** Paths are relative to the project's folder. */
+export interface Project {
+  id: string;
+  name: string;
+  aspect: Aspect;
+  width: number;
+  height: number;
+  transparentBg: boolean;
+  bgColor: string;
+  fps: number;
+  playMode: PlayMode;
+  onionPrev: number;
+  onionNext: number;
+  onionLoop: boolean;
+  frameOrder: string[];
+  /** By frame id. A frame that is neither held nor wiggling needs no entry. */
+  frameTiming: Record<string, FrameTiming>;
+  templateId: string | null;
+  thumbnailPath: string;
+  trace: TraceUnderlay | null;
+  createdAt: string;
+  updatedAt: string;
+}

@@ -1,0 +1,16 @@
+export const PRESSURE_FEELS = ['light', 'normal', 'firm'] as const;
+export type PressureFeel = (typeof PRESSURE_FEELS)[number];
+
+export interface Settings {
+  leftHanded: boolean;
+  stylusOnly: boolean;
+  pressureFeel: PressureFeel;
+  recentColors: string[];
+}
+
+export interface Palette {
+  id: string;
+  name: string;
+  colors: string[];
+  builtIn: boolean;
+}

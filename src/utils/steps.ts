@@ -1,0 +1,26 @@
+/** Long work that yields wherever it may be paused. */
+export type Steps<Result = void> = Generator<void, Result, void>;
+
+const SLICE_MS = 8;
+
+export function runAtOnce<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Lets touches and timers in between slices. An abort ends the work and rejects. */
+export async function runInSlices<Result>(
+  steps: Steps<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
+  let sliceEnd = Date.now() + SLICE_MS;
+  for (;;) {
+    const step = signal?.aborted ? steps.throw(new Error('Cancelled')) : steps.next();
+    if (step.done) return step.value;
+    if (Date.now() < sliceEnd) continue;
+    await new Promise((resume) => setTimeout(resume, 0));
+    sliceEnd = Date.now() + SLICE_MS;
+  }
+}
