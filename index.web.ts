@@ -1,0 +1,14 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+
+// Skia's view labels its sRGB pixels as Display P3 without converting them, which would show the
+// paper more saturated than the swatches, thumbnails and exports.
+Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
+  get: () => 'srgb',
+  set: () => {},
+});
+
+// Skia's modules need CanvasKit as they are imported, so the app is imported after it.
+LoadSkiaWeb({ locateFile: (file) => `/${file}` })
+  .then(() => import('./App'))
+  .then(({ App }) => registerRootComponent(App));
