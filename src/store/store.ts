@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { EnhancedStore } from '@reduxjs/toolkit';
+import { entitlementReducer } from './entitlementSlice';
 import { projectReducer } from './projectSlice';
 import { settingsReducer } from './settingsSlice';
 import { toolsReducer } from './toolsSlice';
@@ -8,6 +9,7 @@ const reducer = combineReducers({
   project: projectReducer,
   tools: toolsReducer,
   settings: settingsReducer,
+  entitlement: entitlementReducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;
