@@ -1,0 +1,190 @@
+import type { StrokePoint } from '../../types/frame';
+import type { InputSample, PointerDevice } from '../../types/input';
+import type { PressureFeel } from '../../types/settings';
+import { endCurve, extendCurve, type Curve } from './curve';
+import { steadyKnot, type Knot } from './knots';
+import { ORDINARY_SPEED, penPressure, speedPressure } from './pressure';
+
+const { sqrt } = Math;
+
+// Distances are in screen points, so that smoothing is the same to the hand at every zoom.
+/** Samples this close to the middle of their run are averaged into one knot. */
+const RUN_RADIUS: Record<PointerDevice, number> = { pen: 1.5, finger: 2.2, mouse: 2.2 };
+/** Knots more than this many run radii apart are not smoothed. */
+const SMOOTHING_REACH = 6;
+/** A touch that moves less than this is a dot. */
+const DOT_SLIP = 0.75;
+const TOLERANCE = 0.15;
+const LONGEST_STEP = 16;
+/** On a small screen the paper has finer detail than the hand, and exports show it. */
+const PAPER_TOLERANCE = 0.2;
+
+/** A line without pen pressure starts a little thin, and takes this far to swell or taper. */
+const OPENING_PRESSURE = 0.36;
+const SWELL_DISTANCE = 14;
+const SPEED_MEMORY_MS = 24;
+
+export interface StrokeOptions {
+  device: PointerDevice;
+  /** Screen points per paper pixel. */
+  screenScale: number;
+  feel: PressureFeel;
+}
+
+/** Turns one contact's samples into a stroke's stored points, at a constant cost a sample. */
+export class StrokeBuilder {
+  /** points[0..settled) will never change. The rest is the tip. */
+  settled = 0;
+
+  private readonly options: StrokeOptions;
+  private readonly runRadius: number;
+  private readonly samples: InputSample[] = [];
+  private readonly knots: Knot[] = [];
+  private readonly curve: Curve;
+  private knotsTraced = 0;
+  private hasTip = false;
+
+  // The open run: its sums, and the hardest pen reading in it (0 if there was none).
+  private runCount = 0;
+  private runX = 0;
+  private runY = 0;
+  private runTime = 0;
+  private runReading = 0;
+  private lastReading = 0;
+
+  constructor(options: StrokeOptions) {
+    const { device, screenScale } = options;
+    this.options = options;
+    this.runRadius = RUN_RADIUS[device] / screenScale;
+    this.curve = {
+      points: [],
+      tolerance: Math.min(TOLERANCE / screenScale, PAPER_TOLERANCE),
+      longestStep: LONGEST_STEP / screenScale,
+      precision: screenScale > 1 ? 100 : 10,
+      kept: null,
+      held: null,
+      spent: 0,
+      from: null,
+      to: null,
+      length: 0,
+      slope: null,
+    };
+  }
+
+  /** The stroke as a lift would leave it now. Read it afresh after each sample. */
+  get points(): StrokePoint[] {
+    if (!this.hasTip && this.runCount > 0) this.traceTip();
+    return this.curve.points;
+  }
+
+  add(sample: InputSample): void {
+    const { x, y, pressure } = sample;
+    // Only NaN and the infinities fail this.
+    if ((x + y) * 0 !== 0) return;
+    if (this.hasTip) {
+      this.curve.points.length = this.settled;
+      this.hasTip = false;
+    }
+    const hasReading = pressure > 0 && this.options.device === 'pen';
+    if (hasReading) this.lastReading = pressure;
+
+    const { samples, runCount, runRadius } = this;
+    let isRepeat = false;
+    if (runCount > 0) {
+      const last = samples[samples.length - 1];
+      isRepeat = last.x === x && last.y === y;
+      const offX = x - this.runX / runCount;
+      const offY = y - this.runY / runCount;
+      if (!isRepeat && offX * offX + offY * offY > runRadius * runRadius) this.closeRun();
+    }
+    if (hasReading && pressure > this.runReading) this.runReading = pressure;
+    if (isRepeat) return;
+    samples.push(sample);
+    this.runCount++;
+    this.runX += x;
+    this.runY += y;
+    this.runTime += sample.time;
+  }
+
+  /** A pen leaving the glass reports nothing true about pressure, so only its place counts. */
+  finish(sample: InputSample): StrokePoint[] {
+    this.add({ ...sample, pressure: NaN });
+    const { points } = this;
+    this.settled = points.length;
+    return points;
+  }
+
+  /** The open run as a knot at (x, y). */
+  private knotAt(x: number, y: number): Knot {
+    const { knots, runCount, options } = this;
+    const end = this.samples.length;
+    const time = this.runTime / runCount;
+    const reading = this.runReading || this.lastReading;
+    let gap = 0;
+    let speed = ORDINARY_SPEED;
+    let pressure = reading ? penPressure(reading, options.feel) : OPENING_PRESSURE;
+    if (knots.length > 0) {
+      const before = knots[knots.length - 1];
+      gap = sqrt((x - before.x) * (x - before.x) + (y - before.y) * (y - before.y));
+      if (!reading) {
+        const travel = gap * options.screenScale;
+        const elapsed = time - before.time;
+        // Events that arrive in a bunch share a time, and say nothing about speed.
+        speed =
+          elapsed > 0
+            ? (before.speed * SPEED_MEMORY_MS + travel) / (SPEED_MEMORY_MS + elapsed)
+            : before.speed;
+        const change = travel / (travel + SWELL_DISTANCE);
+        pressure = before.pressure + (speedPressure(speed) - before.pressure) * change;
+      }
+    }
+    return { x, y, pressure, first: end - runCount, end, gap, time, speed };
+  }
+
+  private closeRun(): void {
+    const { knots, samples, runCount, curve } = this;
+    knots.push(
+      knots.length === 0
+        ? this.knotAt(samples[0].x, samples[0].y)
+        : this.knotAt(this.runX / runCount, this.runY / runCount),
+    );
+    this.runCount = this.runX = this.runY = this.runTime = this.runReading = 0;
+    this.knotsTraced = this.traceKnots(curve, 2);
+    this.settled = curve.points.length;
+  }
+
+  /** Traces each waiting knot that has `lookahead` more after it or needs none. Returns the next. */
+  private traceKnots(curve: Curve, lookahead: number): number {
+    const { knots } = this;
+    const reach = this.runRadius * SMOOTHING_REACH;
+    let index = this.knotsTraced;
+    for (; index < knots.length; index++) {
+      const knot = knots[index];
+      if (!curve.to || knot.gap >= reach) extendCurve(curve, knot);
+      else if (index + lookahead >= knots.length) break;
+      else extendCurve(curve, steadyKnot(knots, index, curve.to, this.samples, reach));
+    }
+    return index;
+  }
+
+  /** Ends a copy of the curve at the newest sample. The next sample takes those points off again. */
+  private traceTip(): void {
+    const { knots, samples } = this;
+    const curve = { ...this.curve };
+    const start = samples[0];
+    const last = samples[samples.length - 1];
+    const tip = this.knotAt(last.x, last.y);
+    if (knots.length === 0) {
+      if (!this.lastReading) tip.pressure = speedPressure(ORDINARY_SPEED);
+      const slip = Math.hypot(last.x - start.x, last.y - start.y) * this.options.screenScale;
+      extendCurve(curve, { x: start.x, y: start.y, pressure: tip.pressure });
+      if (slip >= DOT_SLIP) extendCurve(curve, tip);
+    } else {
+      knots.push(tip);
+      if (this.traceKnots(curve, 1) < knots.length) extendCurve(curve, tip);
+      knots.pop();
+    }
+    endCurve(curve);
+    this.hasTip = true;
+  }
+}
