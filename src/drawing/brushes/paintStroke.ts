@@ -1,0 +1,40 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { wigglePoints } from '../../animation/wiggle';
+import type { Wiggle } from '../../animation/wiggle';
+import type { Stroke } from '../../types/frame';
+import type { RasterView } from '../../types/geometry';
+import type { Steps } from '../../utils/steps';
+import { blendModeOf, prepareStroke } from './prepareStroke';
+import { densePath, strokePaths } from './strokePaths';
+
+const POINTS_PER_STEP = 500;
+
+export interface PaintOptions {
+  wiggle?: Wiggle;
+  /** Opaque and without texture: the part of the line that holds a fill in. */
+  solid?: boolean;
+}
+
+/** Paints a finished stroke, or erases with it, on a canvas that shows `view` with no matrix. */
+export function* paintStroke(
+  canvas: SkCanvas,
+  stroke: Stroke,
+  view: RasterView,
+  { wiggle, solid }: PaintOptions = {},
+): Steps {
+  const { medium, newTrail } = prepareStroke(stroke, view, solid);
+  try {
+    for (const path of strokePaths(stroke)) {
+      const points = wiggle ? wigglePoints(densePath(path), wiggle) : path;
+      const trail = newTrail();
+      for (let count = POINTS_PER_STEP; count < points.length; count += POINTS_PER_STEP) {
+        trail.advance(points.slice(0, count), count);
+        yield;
+      }
+      trail.advance(points, points.length);
+      yield* medium.paintWhole(canvas, trail.fixed.concat(trail.tip), blendModeOf(stroke));
+    }
+  } finally {
+    medium.dispose();
+  }
+}
