@@ -2,7 +2,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { artOf, timingOf } from '../animation/frames';
 import { UNDO_STEPS } from '../config/limits';
-import type { FrameArt, FrameDrawing, FrameTiming } from '../types/frame';
+import type { FrameArt, FrameDrawing, FrameProblem, FrameTiming } from '../types/frame';
 import type { Project } from '../types/project';
 
 export interface FrameHistory {
@@ -16,11 +16,22 @@ export interface ProjectState {
   /** The frames that are in memory. The rest load on demand. */
   drawings: Record<string, FrameDrawing>;
   history: Record<string, FrameHistory>;
+  /** By frame id, as frames are read. A damaged one shows blank and takes no edits. */
+  problems: Record<string, FrameProblem>;
+  /** The last save failed, so some work is only in memory. */
+  saveFailed: boolean;
 }
 
 export type ProjectOptions = Omit<Project, 'id' | 'frameOrder' | 'frameTiming'>;
 
-const CLOSED: ProjectState = { project: null, currentFrameId: null, drawings: {}, history: {} };
+const CLOSED: ProjectState = {
+  project: null,
+  currentFrameId: null,
+  drawings: {},
+  history: {},
+  problems: {},
+  saveFailed: false,
+};
 const NO_HISTORY: FrameHistory = { past: [], future: [] };
 
 // Immer skips what is frozen; otherwise each edit would walk every point of the frame.
@@ -32,12 +43,12 @@ function stepFrame(
   frameId: string,
   step: (art: FrameArt, history: FrameHistory) => [FrameArt | undefined, FrameHistory],
 ): void {
-  const { drawings, history } = original(state) ?? state;
+  const { drawings, history, problems } = original(state) ?? state;
   const drawing = drawings[frameId];
-  if (!drawing) return;
+  if (!drawing || problems[frameId] === 'damaged') return;
   const [art, nextHistory] = step(artOf(drawing), history[frameId] ?? NO_HISTORY);
   if (!art) return;
-  state.drawings[frameId] = sealed({ ...drawing, ...artOf(art) });
+  state.drawings[frameId] = sealed({ ...drawing, ...artOf(art), rasterCachePath: null });
   state.history[frameId] = sealed(nextHistory);
 }
 
@@ -56,6 +67,23 @@ const slice = createSlice({
     },
     drawingLoaded(state, { payload }: PayloadAction<FrameDrawing>) {
       state.drawings[payload.id] ??= sealed(payload);
+    },
+    drawingsDropped(state, { payload }: PayloadAction<string[]>) {
+      for (const id of payload) delete state.drawings[id];
+    },
+    frameProblemFound(
+      state,
+      { payload }: PayloadAction<{ frameId: string; problem: FrameProblem }>,
+    ) {
+      state.problems[payload.frameId] = payload.problem;
+    },
+    /** The user has agreed to go on without what was lost: a damaged frame starts again blank. */
+    frameProblemAccepted(state, { payload }: PayloadAction<FrameDrawing>) {
+      state.drawings[payload.id] = sealed(payload);
+      delete state.problems[payload.id];
+    },
+    saveFailedChanged(state, { payload }: PayloadAction<boolean>) {
+      state.saveFailed = payload;
     },
     frameSelected(state, { payload }: PayloadAction<string>) {
       state.currentFrameId = payload;
@@ -120,6 +148,10 @@ export const {
   projectClosed,
   projectChanged,
   drawingLoaded,
+  drawingsDropped,
+  frameProblemFound,
+  frameProblemAccepted,
+  saveFailedChanged,
   frameSelected,
   artEdited,
   undone,

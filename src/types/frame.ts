@@ -79,4 +79,7 @@ export interface FrameTiming {
   wiggle: boolean;
 }
 
+/** What could not be read of a frame: its whole file, or the mask of one of its fills. */
+export type FrameProblem = 'damaged' | 'missingFill';
+
 export interface Frame extends FrameDrawing, FrameTiming {}

@@ -14,13 +14,14 @@ export function runAtOnce<Result>(steps: Steps<Result>): Result {
 export async function runInSlices<Result>(
   steps: Steps<Result>,
   signal?: AbortSignal,
+  pause: () => Promise<void> = () => new Promise((resume) => setTimeout(resume, 0)),
 ): Promise<Result> {
   let sliceEnd = Date.now() + SLICE_MS;
   for (;;) {
     const step = signal?.aborted ? steps.throw(new Error('Cancelled')) : steps.next();
     if (step.done) return step.value;
     if (Date.now() < sliceEnd) continue;
-    await new Promise((resume) => setTimeout(resume, 0));
+    await pause();
     sliceEnd = Date.now() + SLICE_MS;
   }
 }

@@ -1,0 +1,162 @@
+import { newId } from '../../utils/ids';
+import type { FileStore, Release } from './FileStore';
+import { planNewProject } from './newProject';
+import type { NewProject } from './newProject';
+import { FRAMES_FOLDER, MASKS_FOLDER } from './paths';
+import { ProjectFolder } from './ProjectFolder';
+import type { StoredProject } from './projectFormat';
+import { rescue } from './rescue';
+import { StorageError } from './StorageError';
+import { isId } from './storedJson';
+
+export type ShelfEntry =
+  | { id: string; project: StoredProject; problem?: undefined }
+  | { id: string; project?: undefined; problem: 'damaged' | 'newerFormat' };
+
+/** A project that nobody else can change until it is released. */
+export interface HeldProject {
+  folder: ProjectFolder;
+  project: StoredProject;
+  release: Release;
+}
+
+const COPIES_AT_ONCE = 16;
+const ALMOST_FULL_BYTES = 50 * 1024 * 1024;
+
+/** All the projects on the device. */
+export class ProjectShelf {
+  constructor(private readonly files: FileStore) {}
+
+  folder(id: string): ProjectFolder {
+    return new ProjectFolder(this.files, id);
+  }
+
+  /** The last edited first. Reads one file a project. */
+  async list(): Promise<ShelfEntry[]> {
+    await Promise.allSettled(rescue.projectIds().map((id) => this.using(id, async () => {})));
+    const ids = (await this.files.list('')).filter(isId);
+    const entries = (await Promise.all(ids.map((id) => this.entry(id)))).flat();
+    const edited = ({ project }: ShelfEntry): number => Date.parse(project?.updatedAt ?? '') || 0;
+    return entries.sort((first, second) => edited(second) - edited(first));
+  }
+
+  async hold(id: string): Promise<HeldProject> {
+    const release = await this.lock(id);
+    try {
+      const folder = this.folder(id);
+      const project = await folder.readProject();
+      if (!project) throw new StorageError('damaged');
+      return { folder, project: await withRescuedWork(folder, project), release };
+    } catch (error) {
+      release();
+      throw error;
+    }
+  }
+
+  /** Gives the new project's id. */
+  create(options: NewProject): Promise<string> {
+    const { project, files } = planNewProject(options);
+    return this.add(project, async (folder) => {
+      for (const { path, content } of files) await folder.write(path, content);
+    });
+  }
+
+  rename(id: string, name: string): Promise<void> {
+    return this.using(id, ({ folder, project }) => folder.commit({ ...project, name }));
+  }
+
+  /** Copies byte for byte, so even a damaged frame is no worse in the copy. */
+  duplicate(id: string, name: string): Promise<string> {
+    return this.using(id, async ({ folder, project }) => {
+      const paths = [project.thumbnailPath, ...(project.trace ? [project.trace.imagePath] : [])];
+      for (const part of [FRAMES_FOLDER, MASKS_FOLDER]) {
+        for (const file of await folder.list(part)) paths.push(`${part}/${file}`);
+      }
+      const now = new Date().toISOString();
+      const copy = { ...project, id: newId(), name, createdAt: now, updatedAt: now };
+      return this.add(copy, (target) => copyFiles(paths, folder, target));
+    });
+  }
+
+  async delete(id: string): Promise<void> {
+    const release = await this.lock(id);
+    await this.folder(id).delete().finally(release);
+    rescue.forget(id);
+  }
+
+  /** Unknown free space blocks nothing. */
+  async isAlmostFull(): Promise<boolean> {
+    const free = await this.files.freeBytes().catch(() => null);
+    return free !== null && free < ALMOST_FULL_BYTES;
+  }
+
+  private async entry(id: string): Promise<ShelfEntry[]> {
+    try {
+      const project = await this.folder(id).readProject();
+      if (project) return [{ id, project }];
+    } catch (error) {
+      const isNewer = error instanceof StorageError && error.problem === 'newerFormat';
+      return [{ id, problem: isNewer ? 'newerFormat' : 'damaged' }];
+    }
+    // If it is locked, it is still being made or deleted.
+    await this.clearLeftover(id).catch(() => {});
+    return [];
+  }
+
+  private async clearLeftover(id: string): Promise<void> {
+    const release = await this.lock(id);
+    try {
+      if (!(await this.folder(id).readProject())) await this.folder(id).delete();
+    } finally {
+      release();
+    }
+  }
+
+  private async add(
+    project: StoredProject,
+    writeFiles: (folder: ProjectFolder) => Promise<void>,
+  ): Promise<string> {
+    const folder = this.folder(project.id);
+    const release = await this.lock(project.id);
+    await folder.create(project, () => writeFiles(folder)).finally(release);
+    return project.id;
+  }
+
+  private async using<Result>(
+    id: string,
+    work: (held: HeldProject) => Promise<Result>,
+  ): Promise<Result> {
+    const held = await this.hold(id);
+    return work(held).finally(held.release);
+  }
+
+  private async lock(id: string): Promise<Release> {
+    const release = await this.files.lock(`project:${id}`);
+    if (!release) throw new StorageError('openElsewhere');
+    return release;
+  }
+}
+
+async function withRescuedWork(
+  folder: ProjectFolder,
+  saved: StoredProject,
+): Promise<StoredProject> {
+  const work = rescue.read(folder.id);
+  const isNewer = work !== null && work.project.updatedAt > saved.updatedAt;
+  if (isNewer) {
+    for (const { path, content } of work.files) await folder.write(path, content);
+    await folder.commit(work.project);
+  }
+  rescue.forget(folder.id);
+  return isNewer ? work.project : saved;
+}
+
+async function copyFiles(paths: string[], from: ProjectFolder, to: ProjectFolder): Promise<void> {
+  const copy = async (path: string): Promise<void> => {
+    const bytes = await from.readBytes(path);
+    if (bytes) await to.write(path, bytes);
+  };
+  for (let start = 0; start < paths.length; start += COPIES_AT_ONCE) {
+    await Promise.all(paths.slice(start, start + COPIES_AT_ONCE).map(copy));
+  }
+}

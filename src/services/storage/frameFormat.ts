@@ -1,0 +1,107 @@
+import { BRUSH_SIZE_RANGE, FONT_SIZE_RANGE, MAX_TEXT_LENGTH } from '../../config/limits';
+import { BRUSH_STYLES, SHAPE_KINDS } from '../../types/frame';
+import type { Fill, FrameDrawing, Stroke, StrokePoint, TextItem } from '../../types/frame';
+import type { Box } from '../../types/geometry';
+import type { Steps } from '../../utils/steps';
+import { cachePath, storedMaskPath } from './paths';
+import * as stored from './storedJson';
+
+// Zoomed out on a wide screen, a stroke can run some thousands of pixels off the paper.
+const FARTHEST = 100_000;
+const LARGEST_MASK_SIDE = 4096;
+const UNITS_PER_CHARACTER = 50;
+
+const isPlace = stored.within({ min: -FARTHEST, max: FARTHEST });
+const isMaskSide = stored.within({ min: 1, max: LARGEST_MASK_SIDE });
+
+// Written out, since a frame can hold hundreds of thousands of points.
+function isPoint(value: unknown): boolean {
+  const point = value as StrokePoint | null;
+  return (
+    typeof point?.x === 'number' &&
+    typeof point.y === 'number' &&
+    typeof point.pressure === 'number' &&
+    Math.abs(point.x) <= FARTHEST &&
+    Math.abs(point.y) <= FARTHEST &&
+    point.pressure >= 0 &&
+    point.pressure <= 1
+  );
+}
+
+const markFields = { id: stored.isId, order: stored.isNumber, color: stored.isColor };
+
+const hasStrokeFields = stored.objectWith<Stroke>({
+  ...markFields,
+  kind: stored.oneOf(['brush', 'eraser', ...SHAPE_KINDS]),
+  brushStyle: stored.orNull(stored.oneOf(BRUSH_STYLES)),
+  size: stored.within({ min: 0, max: BRUSH_SIZE_RANGE.max }),
+  points: stored.listOf(isPoint, { min: 1 }),
+  closed: stored.isFlag,
+});
+
+function isStroke(value: unknown): boolean {
+  if (!hasStrokeFields(value)) return false;
+  const { kind, brushStyle, points, size } = value as Stroke;
+  return size > 0 && (kind === 'brush' ? brushStyle !== null : kind === 'eraser' || !!points[1]);
+}
+
+const isFill = stored.objectWith<Fill>({
+  ...markFields,
+  seedX: isPlace,
+  seedY: isPlace,
+  maskPath: stored.isPngPath,
+  bounds: stored.objectWith<Box>({ x: isPlace, y: isPlace, width: isMaskSide, height: isMaskSide }),
+  target: stored.oneOf(['paper', 'ink']),
+});
+
+const isText = stored.objectWith<TextItem>({
+  ...markFields,
+  text: stored.textUpTo(MAX_TEXT_LENGTH * UNITS_PER_CHARACTER),
+  x: isPlace,
+  y: isPlace,
+  rotation: stored.isNumber,
+  fontSize: stored.within(FONT_SIZE_RANGE),
+});
+
+const isDrawing = stored.objectWith<FrameDrawing>({
+  id: stored.isId,
+  projectId: stored.isId,
+  wiggleSeed: stored.isNumber,
+  rasterCachePath: stored.orNull(stored.isPngPath),
+  strokes: stored.listOf(isStroke),
+  fills: stored.listOf(isFill),
+  texts: stored.listOf(isText),
+});
+
+/** The file's place says whose frame it is, so a project can be copied byte for byte. */
+export function parseFrame(text: string | null, id: string, projectId: string): FrameDrawing {
+  return { ...stored.parseStored<FrameDrawing>(text, isDrawing), id, projectId };
+}
+
+// Strokes never change, so a save turns only the new ones into text.
+const strokeTexts = new WeakMap<Stroke, string>();
+
+function strokeText(stroke: Stroke): string {
+  const text = strokeTexts.get(stroke) ?? JSON.stringify(stroke);
+  strokeTexts.set(stroke, text);
+  return text;
+}
+
+/** Does the slow part of `stringifyFrame` ahead of the save. */
+export function* prepareFrameText({ strokes }: FrameDrawing): Steps {
+  for (const stroke of strokes) {
+    if (strokeTexts.has(stroke)) continue;
+    strokeText(stroke);
+    yield;
+  }
+}
+
+export function stringifyFrame(drawing: FrameDrawing, revision: string): string {
+  const { strokes, fills, ...rest } = drawing;
+  const head = stored.stringifyStored({
+    ...rest,
+    rasterCachePath: cachePath(drawing.id, revision),
+    fills: fills.map((fill) => ({ ...fill, maskPath: storedMaskPath(drawing.id, fill.maskPath) })),
+  });
+  return `${head.slice(0, -1)},"strokes":[\n${strokes.map(strokeText).join(',\n')}]}`;
+}

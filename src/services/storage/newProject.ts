@@ -1,0 +1,65 @@
+import { newDrawing } from '../../animation/frames';
+import { PAPER_SIZES } from '../../config/limits';
+import { MaskLibrary } from '../../drawing/render/MaskLibrary';
+import type { FrameArt, FrameTiming } from '../../types/frame';
+import type { Aspect, PlayMode } from '../../types/project';
+import { newId } from '../../utils/ids';
+import { cachePath } from './paths';
+import { frameFiles, revisionOf } from './ProjectRecord';
+import type { SavePlan } from './ProjectRecord';
+
+/** What a project starts with in place of one blank frame. */
+export interface ProjectTemplate {
+  id: string;
+  frames: (FrameArt & Partial<FrameTiming>)[];
+  /** Holds the masks of the frames' fills. They are copied, not taken over. */
+  masks: MaskLibrary;
+  fps?: number;
+  playMode?: PlayMode;
+}
+
+export interface NewProject {
+  name: string;
+  aspect: Aspect;
+  transparentBg: boolean;
+  template?: ProjectTemplate;
+}
+
+const DEFAULT_FPS = 12;
+const WHITE_PAPER = '#FFFFFF';
+
+export function planNewProject({ name, aspect, transparentBg, template }: NewProject): SavePlan {
+  const id = newId();
+  const now = new Date().toISOString();
+  const drawings = template?.frames.map((art) => newDrawing(id, art)) ?? [newDrawing(id)];
+  const frameTiming: Record<string, FrameTiming> = {};
+  template?.frames.forEach(({ hold = 1, wiggle = false }, index) => {
+    if (hold > 1 || wiggle) frameTiming[drawings[index].id] = { hold, wiggle };
+  });
+  const masks = template?.masks ?? new MaskLibrary();
+  return {
+    drawings,
+    files: drawings.flatMap((drawing) => frameFiles(drawing, masks)),
+    project: {
+      id,
+      name,
+      aspect,
+      ...PAPER_SIZES[aspect],
+      transparentBg,
+      bgColor: WHITE_PAPER,
+      fps: template?.fps ?? DEFAULT_FPS,
+      playMode: template?.playMode ?? 'forward',
+      onionPrev: 1,
+      onionNext: 1,
+      onionLoop: false,
+      frameOrder: drawings.map((drawing) => drawing.id),
+      frameRevisions: drawings.map(revisionOf),
+      frameTiming,
+      templateId: template?.id ?? null,
+      thumbnailPath: cachePath(drawings[0].id, revisionOf(drawings[0])),
+      trace: null,
+      createdAt: now,
+      updatedAt: now,
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { newDrawing } from '../../animation/frames';
+import type { FrameDrawing, FrameProblem } from '../../types/frame';
+import type { Size } from '../../types/geometry';
+import { parseFrame } from './frameFormat';
+import { framePath } from './paths';
+import { isWholePng } from './png';
+import type { ProjectFolder } from './ProjectFolder';
+
+export interface LoadedFrame {
+  /** Blank for a damaged frame. */
+  drawing: FrameDrawing;
+  masks: Map<string, Uint8Array>;
+  problem: FrameProblem | null;
+}
+
+export interface FrameAddress {
+  frameId: string;
+  revision: string;
+  paper: Size;
+}
+
+/** Never fails: what can't be read is left out and named as the problem. */
+export async function readFrame(
+  folder: ProjectFolder,
+  { frameId, revision, paper }: FrameAddress,
+  beforeParsing?: () => Promise<void>,
+): Promise<LoadedFrame> {
+  const masks = new Map<string, Uint8Array>();
+  let drawing: FrameDrawing;
+  try {
+    const text = await folder.readText(framePath(frameId, revision));
+    await beforeParsing?.();
+    drawing = parseFrame(text, frameId, folder.id);
+  } catch {
+    return { drawing: { ...newDrawing(folder.id), id: frameId }, masks, problem: 'damaged' };
+  }
+  const paths = [...new Set(drawing.fills.map(({ maskPath }) => maskPath))];
+  await Promise.all(
+    paths.map(async (path) => {
+      const bytes = await folder.readBytes(path).catch(() => null);
+      if (isWholePng(bytes, paper)) masks.set(path, bytes);
+    }),
+  );
+  return { drawing, masks, problem: masks.size < paths.length ? 'missingFill' : null };
+}

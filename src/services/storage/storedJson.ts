@@ -1,0 +1,79 @@
+// Nothing read from storage is trusted until it has passed a check built from these.
+import type { Range } from '../../config/limits';
+import { StorageError } from './StorageError';
+
+export const FORMAT_VERSION = 1;
+
+export type Check = (value: unknown) => boolean;
+
+const NAME = /^[\w-]{1,64}$/;
+const COLOR = /^#[\da-f]{6}$/i;
+const PNG_PATH = /^([\w-]{1,64}\/)?[\w-][\w.-]{0,160}\.png$/;
+
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const matching =
+  (pattern: RegExp): Check =>
+  (value) =>
+    typeof value === 'string' && pattern.test(value);
+
+/** Safe as part of a file name. */
+export const isId = matching(NAME);
+export const isColor = matching(COLOR);
+/** Cannot lead out of the project's folder. */
+export const isPngPath = matching(PNG_PATH);
+export const isFlag: Check = (value) => typeof value === 'boolean';
+export const isNumber: Check = Number.isFinite;
+export const isDate: Check = (value) => typeof value === 'string' && Date.parse(value) >= 0;
+
+export function textUpTo(length: number): Check {
+  return (value) => typeof value === 'string' && value.length <= length;
+}
+
+export function within({ min, max }: Range): Check {
+  return (value) => typeof value === 'number' && value >= min && value <= max;
+}
+
+export function wholeWithin(range: Range): Check {
+  const inRange = within(range);
+  return (value) => Number.isInteger(value) && inRange(value);
+}
+
+export function oneOf(choices: readonly unknown[]): Check {
+  return (value) => choices.includes(value);
+}
+
+export function orNull(check: Check): Check {
+  return (value) => value === null || check(value);
+}
+
+export function listOf(check: Check, { min = 0, max = Infinity }: Partial<Range> = {}): Check {
+  return (value) =>
+    Array.isArray(value) && value.length >= min && value.length <= max && value.every(check);
+}
+
+export function objectWith<Shape>(fields: Record<keyof Shape, Check>): Check {
+  const checks = Object.entries<Check>(fields);
+  return (value) => isObject(value) && checks.every(([key, check]) => check(value[key]));
+}
+
+/** The content of a stored file without its format version. Throws a StorageError. */
+export function parseStored<Shape>(text: string | null, check: Check): Shape {
+  let parsed: unknown;
+  try {
+    parsed = JSON.parse(text ?? '');
+  } catch {
+    throw new StorageError('damaged');
+  }
+  const { formatVersion, ...content } = isObject(parsed) ? parsed : { formatVersion: null };
+  if (typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION) {
+    throw new StorageError('newerFormat');
+  }
+  if (formatVersion !== FORMAT_VERSION || !check(content)) throw new StorageError('damaged');
+  return content as Shape;
+}
+
+export function stringifyStored(content: object): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...content });
+}
