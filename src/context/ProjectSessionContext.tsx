@@ -29,7 +29,7 @@ export function StorageProvider({ children }: StorageProviderProps): ReactElemen
     });
     return () => {
       subscription.remove();
-      workspace.close().catch(() => {});
+      workspace.leave();
     };
   }, [store, workspace]);
 

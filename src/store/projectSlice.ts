@@ -20,6 +20,8 @@ export interface ProjectState {
   problems: Record<string, FrameProblem>;
   /** The last save failed, so some work is only in memory. */
   saveFailed: boolean;
+  /** The last frame that was asked for was not added, for lack of room. */
+  storageFull: boolean;
 }
 
 export type ProjectOptions = Omit<Project, 'id' | 'frameOrder' | 'frameTiming'>;
@@ -31,6 +33,7 @@ const CLOSED: ProjectState = {
   history: {},
   problems: {},
   saveFailed: false,
+  storageFull: false,
 };
 const NO_HISTORY: FrameHistory = { past: [], future: [] };
 
@@ -85,6 +88,9 @@ const slice = createSlice({
     saveFailedChanged(state, { payload }: PayloadAction<boolean>) {
       state.saveFailed = payload;
     },
+    storageFullChanged(state, { payload }: PayloadAction<boolean>) {
+      state.storageFull = payload;
+    },
     frameSelected(state, { payload }: PayloadAction<string>) {
       state.currentFrameId = payload;
     },
@@ -112,7 +118,8 @@ const slice = createSlice({
       { payload }: PayloadAction<{ drawing: FrameDrawing; index: number; timing?: FrameTiming }>,
     ) {
       const { drawing, index, timing } = payload;
-      if (!state.project) return;
+      const project = original(state)?.project;
+      if (!state.project || project?.frameOrder.includes(drawing.id)) return;
       state.project.frameOrder.splice(index, 0, drawing.id);
       if (timing) state.project.frameTiming[drawing.id] = timing;
       state.drawings[drawing.id] = sealed(drawing);
@@ -152,6 +159,7 @@ export const {
   frameProblemFound,
   frameProblemAccepted,
   saveFailedChanged,
+  storageFullChanged,
   frameSelected,
   artEdited,
   undone,

@@ -38,6 +38,11 @@ export class Workspace {
     return this.whileClosed(async () => {});
   }
 
+  /** Closes the open project. If it can't be saved it stays open, says so and keeps trying. */
+  leave(): void {
+    this.close().catch(() => {});
+  }
+
   async saveNow(): Promise<void> {
     await this.session?.saveNow();
   }
