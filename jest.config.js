@@ -26,8 +26,14 @@ const project = (platform, folder) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
 });
 
+const release = {
+  displayName: 'release',
+  testMatch: ['<rootDir>/src/__tests__/release/*.test.js'],
+  transform: {},
+};
+
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
-  projects: [project('ios', ''), project('android', 'screens/')],
+  projects: [project('ios', ''), project('android', 'screens/'), release],
 };
