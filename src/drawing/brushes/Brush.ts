@@ -20,6 +20,8 @@ export interface Brush {
   taperLength?(size: number): number;
   /** For flat colour that lets what is under it show. */
   opacity?: number;
+  /** Tints earlier marks as a dye does: yellow over blue makes green, and black lines stay black. */
+  stains?: boolean;
   /** For a textured brush, which is shaded pixel by pixel. Its nib is round. */
   pigment?: Pigment;
 }

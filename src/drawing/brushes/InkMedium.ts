@@ -5,6 +5,8 @@ import type { Dab } from './dabs';
 
 /** Turns one stroke's dabs into pixels: either all at once, or as they grow. */
 export interface InkMedium {
+  /** A live stroke changes in whole squares of this many pixels. */
+  readonly grid: number;
   paintWhole(canvas: SkCanvas, dabs: Dab[], blendMode: BlendMode): Steps;
   /** `fixed` only ever grows; `tip` follows it and replaces the last one. */
   update(fixed: Dab[], tip: Dab[]): void;

@@ -5,7 +5,7 @@ import { runAtOnce } from '../../utils/steps';
 import type { StrokeStyle } from './brushes';
 import { dabBounds } from './dabs';
 import type { Dab } from './dabs';
-import { blendModeOf, prepareStroke } from './prepareStroke';
+import { prepareStroke } from './prepareStroke';
 import type { PreparedStroke } from './prepareStroke';
 import { strokePaths } from './strokePaths';
 import type { Trail } from './Trail';
@@ -25,8 +25,8 @@ export class LiveInk {
     private readonly stroke: StrokeStyle,
     private readonly view: RasterView,
   ) {
-    this.blendMode = blendModeOf(stroke);
     this.parts = prepareStroke(stroke, view);
+    this.blendMode = this.parts.blendMode;
     this.trail = this.parts.newTrail();
     this.isShape = stroke.kind !== 'brush' && stroke.kind !== 'eraser';
   }
@@ -34,7 +34,7 @@ export class LiveInk {
   /** The first `settled` points must never change again. Returns the view pixels to repaint. */
   advance(points: StrokePoint[], settled: number): Box | null {
     const changed = this.isShape ? this.reshape(points) : this.extend(points, settled);
-    return dabBounds(changed, this.view);
+    return dabBounds(changed, this.view, this.parts.medium.grid);
   }
 
   /** Paints the stroke so far on a canvas that is clipped to `box` and clear there. */

@@ -9,8 +9,8 @@ export interface Dab extends Point {
 // Antialiasing reaches a pixel past the outline.
 const EDGE = 1.5;
 
-/** The whole pixels of a view that sweeping these dabs can touch, or null if there are none. */
-export function dabBounds(dabs: Dab[], view: Size): Box | null {
+/** The pixels of a view that sweeping these dabs can touch, rounded out to a grid; null if none. */
+export function dabBounds(dabs: Dab[], view: Size, grid = 1): Box | null {
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
@@ -22,10 +22,10 @@ export function dabBounds(dabs: Dab[], view: Size): Box | null {
     if (y - radius < top) top = y - radius;
     if (y + radius > bottom) bottom = y + radius;
   }
-  const x = Math.max(0, Math.floor(left - EDGE));
-  const y = Math.max(0, Math.floor(top - EDGE));
-  const width = Math.min(view.width, Math.ceil(right + EDGE)) - x;
-  const height = Math.min(view.height, Math.ceil(bottom + EDGE)) - y;
+  const x = Math.max(0, Math.floor((left - EDGE) / grid) * grid);
+  const y = Math.max(0, Math.floor((top - EDGE) / grid) * grid);
+  const width = Math.min(view.width, Math.ceil((right + EDGE) / grid) * grid) - x;
+  const height = Math.min(view.height, Math.ceil((bottom + EDGE) / grid) * grid) - y;
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 

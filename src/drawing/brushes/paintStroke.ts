@@ -4,7 +4,7 @@ import type { Wiggle } from '../../animation/wiggle';
 import type { Stroke } from '../../types/frame';
 import type { RasterView } from '../../types/geometry';
 import type { Steps } from '../../utils/steps';
-import { blendModeOf, prepareStroke } from './prepareStroke';
+import { prepareStroke } from './prepareStroke';
 import { densePath, strokePaths } from './strokePaths';
 
 const POINTS_PER_STEP = 500;
@@ -22,7 +22,7 @@ export function* paintStroke(
   view: RasterView,
   { wiggle, solid }: PaintOptions = {},
 ): Steps {
-  const { medium, newTrail } = prepareStroke(stroke, view, solid);
+  const { medium, blendMode, newTrail } = prepareStroke(stroke, view, solid);
   try {
     for (const path of strokePaths(stroke)) {
       const points = wiggle ? wigglePoints(densePath(path), wiggle) : path;
@@ -32,7 +32,7 @@ export function* paintStroke(
         yield;
       }
       trail.advance(points, points.length);
-      yield* medium.paintWhole(canvas, trail.fixed.concat(trail.tip), blendModeOf(stroke));
+      yield* medium.paintWhole(canvas, trail.fixed.concat(trail.tip), blendMode);
     }
   } finally {
     medium.dispose();

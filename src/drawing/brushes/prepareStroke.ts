@@ -9,11 +9,8 @@ import { Trail } from './Trail';
 
 export interface PreparedStroke {
   medium: InkMedium;
+  blendMode: BlendMode;
   newTrail(): Trail;
-}
-
-export function blendModeOf({ kind }: StrokeStyle): BlendMode {
-  return kind === 'eraser' ? BlendMode.DstOut : BlendMode.SrcOver;
 }
 
 /** The same parts draw a stroke live and finished. The caller disposes the medium. */
@@ -23,9 +20,12 @@ export function prepareStroke(
   solid = false,
 ): PreparedStroke {
   const brush = brushOf(stroke);
-  const { pigment, opacity = 1 } = brush;
+  const { pigment, stains, opacity = 1 } = brush;
   const share = solid ? pigment?.core : pigment?.spread;
+  // Fills are on a layer below, so a stain shows on a dark one too.
+  const inkMode = stains && !solid ? BlendMode.Multiply : BlendMode.SrcOver;
   return {
+    blendMode: stroke.kind === 'eraser' ? BlendMode.DstOut : inkMode,
     medium:
       pigment && !solid
         ? new PigmentInk(stroke, pigment, view)

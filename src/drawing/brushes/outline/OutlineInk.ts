@@ -1,6 +1,6 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas, SkPaint, SkPath, SkSurface } from '@shopify/react-native-skia';
-import type { Box, RasterView } from '../../../types/geometry';
+import type { Box, Point, RasterView } from '../../../types/geometry';
 import { runAtOnce } from '../../../utils/steps';
 import type { Steps } from '../../../utils/steps';
 import { makeSurface } from '../../render/pixels';
@@ -15,13 +15,20 @@ import { sweepOutline } from './sweepOutline';
 
 /** Steps to a path. A live stroke redraws only its last path; earlier ones are kept as pixels. */
 const PIECE = 32;
+const LONGEST_PATH = 200;
 const TILE = 128;
+
+interface Tile extends Point {
+  surface: SkSurface;
+}
 
 /** Flat colour: the outline that the nib sweeps, filled by Skia. */
 export class OutlineInk implements InkMedium {
+  readonly grid = 1;
+
   private readonly nib: NibPolygon;
-  private readonly colour: SkPaint = Skia.Paint();
-  private readonly tiles = new Map<number, SkSurface>();
+  private readonly color: SkPaint = Skia.Paint();
+  private readonly tiles = new Map<number, Tile>();
   /** The dab where the part that is not yet in the tiles starts. */
   private kept = 0;
   private rest: Dab[] = [];
@@ -33,14 +40,25 @@ export class OutlineInk implements InkMedium {
     private readonly opacity: number,
   ) {
     this.nib = nibPolygon(brush.nib, stroke.size, view.scale);
-    this.colour.setColor(Skia.Color(stroke.color));
+    this.color.setColor(Skia.Color(stroke.color));
   }
 
   *paintWhole(canvas: SkCanvas, dabs: Dab[], blendMode: BlendMode): Steps {
-    if (blendMode !== BlendMode.SrcOver) this.colour.setBlendMode(blendMode);
-    this.colour.setAlphaf(this.opacity);
-    // Translucent pieces would darken each other.
-    yield* this.fillPieces(canvas, dabs, this.opacity < 1 ? dabs.length : PIECE);
+    // Translucent pieces would darken each other, so they are joined first: in one path, or in
+    // tiles when that path would take too long.
+    const isTranslucent = this.opacity < 1;
+    const needsTiles = isTranslucent && dabs.length > LONGEST_PATH;
+    for (let start = 0; needsTiles && start < dabs.length - 1; start += PIECE) {
+      this.keep(dabs.slice(start, start + PIECE + 1));
+      yield;
+    }
+    this.color.setBlendMode(blendMode);
+    this.color.setAlphaf(this.opacity);
+    if (!needsTiles) yield* this.fillPieces(canvas, dabs, isTranslucent ? LONGEST_PATH : PIECE);
+    for (const tile of this.tiles.values()) {
+      this.drawTile(canvas, tile);
+      yield;
+    }
   }
 
   update(fixed: Dab[], tip: Dab[]): void {
@@ -55,21 +73,21 @@ export class OutlineInk implements InkMedium {
     if (this.opacity < 1) {
       const veil = Skia.Paint();
       veil.setAlphaf(this.opacity);
-      canvas.saveLayer(veil, box);
+      // The clip bounds it. On a phone, saveLayer reads a plain rectangle after freeing it.
+      canvas.saveLayer(veil);
       veil.dispose();
     }
-    forEachCell(box, TILE, (key, x, y) => {
-      const image = this.tiles.get(key)?.makeImageSnapshot();
-      if (image) canvas.drawImage(image, x, y);
-      image?.dispose();
+    forEachCell(box, TILE, (key) => {
+      const tile = this.tiles.get(key);
+      if (tile) this.drawTile(canvas, tile);
     });
     runAtOnce(this.fillPieces(canvas, this.rest, PIECE));
     canvas.restoreToCount(depth);
   }
 
   dispose(): void {
-    this.colour.dispose();
-    this.tiles.forEach((tile) => tile.dispose());
+    this.color.dispose();
+    this.tiles.forEach((tile) => tile.surface.dispose());
     this.tiles.clear();
   }
 
@@ -78,7 +96,7 @@ export class OutlineInk implements InkMedium {
       const piece = dabs.slice(start, start + steps + 1);
       if (!dabBounds(piece, this.view)) continue;
       const path = this.outline(piece);
-      canvas.drawPath(path, this.colour);
+      canvas.drawPath(path, this.color);
       path.dispose();
       yield;
     }
@@ -89,15 +107,25 @@ export class OutlineInk implements InkMedium {
     if (!bounds) return;
     const path = this.outline(piece);
     forEachCell(bounds, TILE, (key, x, y) => {
-      const tile = this.tiles.get(key) ?? makeSurface({ width: TILE, height: TILE });
+      const tile = this.tiles.get(key) ?? {
+        x,
+        y,
+        surface: makeSurface({ width: TILE, height: TILE }),
+      };
       this.tiles.set(key, tile);
-      const canvas = tile.getCanvas();
+      const canvas = tile.surface.getCanvas();
       canvas.save();
       canvas.translate(-x, -y);
-      canvas.drawPath(path, this.colour);
+      canvas.drawPath(path, this.color);
       canvas.restore();
     });
     path.dispose();
+  }
+
+  private drawTile(canvas: SkCanvas, { x, y, surface }: Tile): void {
+    const image = surface.makeImageSnapshot();
+    canvas.drawImage(image, x, y, this.color);
+    image.dispose();
   }
 
   private outline(piece: Dab[]): SkPath {

@@ -1,57 +1,24 @@
-import type { Dab } from '../dabs';
+import type { Recipe } from './Pigment';
+import type { Sweep } from './sweeps';
 
 export const PATCH = 48;
-export const PROFILE_STEPS = 256;
-// Past this change of radius per pixel, a step's round ends stick out of its neighbours' sides.
-const STEEP = 0.25;
+const PROFILE_STEPS = 128;
 
-/** The nib's way from one dab to the next. */
-export interface Sweep {
-  from: Dab;
-  to: Dab;
-  fromLoad: number;
-  toLoad: number;
-  length: number;
-  /** The unit direction. */
-  dx: number;
-  dy: number;
-  /** How far behind the start, and past the end, no neighbouring sweep covers. */
-  behind: number;
-  ahead: number;
+/** A recipe's falloff and streaks as tables. */
+export interface Profile {
+  falloff: Float32Array;
+  streak: Float32Array;
 }
 
-/** `before` is the dab that leads up to `from`, if there is one. */
-export function sweepBetween(
-  before: Dab | undefined,
-  from: Dab,
-  to: Dab,
-  isLast: boolean,
-  loadAt: (pressure: number) => number,
-): Sweep {
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
-  const dx = length > 0 ? (to.x - from.x) / length : 1;
-  const dy = length > 0 ? (to.y - from.y) / length : 0;
-  const isSteep = Math.abs(to.radius - from.radius) >= length * STEEP;
-  // The outside of a turn is all that the last sweep left open: redoing the whole round end on
-  // every step would visit each pixel of a wide stroke many times.
-  let open = 1;
-  if (before && !isSteep) {
-    const lastX = from.x - before.x;
-    const lastY = from.y - before.y;
-    if (lastX * dx + lastY * dy > 0) {
-      open = Math.abs(lastX * dy - lastY * dx) / Math.hypot(lastX, lastY);
-    }
-  }
+export function tabulate({ falloff, streak }: Recipe): Profile {
+  const table = (steps: number, valueAt: (share: number) => number): Float32Array => {
+    const values = new Float32Array(steps + 1);
+    for (let step = 0; step <= steps; step++) values[step] = valueAt(step / steps);
+    return values;
+  };
   return {
-    from,
-    to,
-    fromLoad: loadAt(from.pressure),
-    toLoad: loadAt(to.pressure),
-    length,
-    dx,
-    dy,
-    behind: (from.radius + 0.5) * open + 0.01,
-    ahead: isLast || isSteep ? to.radius + 0.5 : 0.01,
+    falloff: table(PROFILE_STEPS, falloff),
+    streak: table(PROFILE_STEPS * 2, (share) => streak?.(share * 2 - 1) ?? 1),
   };
 }
 
@@ -63,16 +30,36 @@ export class Patch {
   readonly rowStart = new Uint8Array(PATCH).fill(PATCH);
   readonly rowEnd = new Uint8Array(PATCH);
 
-  copy(other: Patch): void {
-    this.depth.set(other.depth);
-    this.load.set(other.load);
-    this.rowStart.set(other.rowStart);
-    this.rowEnd.set(other.rowEnd);
+  /** Pixels to a value, each way. Above 1, the values are those of each block's first pixel. */
+  stride = 1;
+
+  copy(other: Patch, stride = 1): void {
+    const { depth, load, rowStart, rowEnd } = this;
+    this.stride = stride;
+    if (stride === 1) {
+      depth.set(other.depth);
+      load.set(other.load);
+      rowStart.set(other.rowStart);
+      rowEnd.set(other.rowEnd);
+      return;
+    }
+    depth.fill(0);
+    load.fill(0);
+    rowEnd.fill(0);
+    for (let row = 0; row < PATCH / stride; row++) {
+      rowStart[row] = other.rowStart[row * stride] / stride;
+      rowEnd[row] = (other.rowEnd[row * stride] + stride - 1) / stride;
+      const end = row * PATCH + rowEnd[row];
+      for (let index = row * PATCH + rowStart[row]; index < end; index++) {
+        depth[index] = other.depth[index * stride];
+        load[index] = other.load[index * stride];
+      }
+    }
   }
 
   /** (left, top) is where the patch lies in the view. */
-  press(sweep: Sweep, left: number, top: number, profile: Float32Array): void {
-    const { depth, load, rowStart, rowEnd } = this;
+  press(sweep: Sweep, left: number, top: number, { falloff, streak }: Profile): void {
+    const { depth, load, rowStart, rowEnd, stride } = this;
     const { from, to, fromLoad, length, dx, dy, behind } = sweep;
     const sqrt = Math.sqrt;
     // Half a pixel more, for antialiasing.
@@ -81,36 +68,40 @@ export class Patch {
     const loadGrowth = sweep.toLoad - fromLoad;
     const widest = fromRadius + Math.max(0, growth);
     const far = length + sweep.ahead;
-    const middle = PROFILE_STEPS / 2;
+    const steps = PROFILE_STEPS;
     const originX = left + 0.5 - from.x;
     const originY = top + 0.5 - from.y;
     const sideways = widest * Math.abs(dx);
-    const firstRow = Math.max(0, Math.ceil(Math.min(-behind * dy, far * dy) - sideways - originY));
-    const lastRow = Math.min(PATCH - 1, Math.max(-behind * dy, far * dy) + sideways - originY);
+    const side = PATCH / stride;
+    const highest = Math.min(-behind * dy, far * dy) - sideways - originY;
+    const lowest = Math.max(-behind * dy, far * dy) + sideways - originY;
+    const lastRow = Math.min(side - 1, lowest / stride);
+    const alongStep = dx * stride;
+    const acrossStep = -dy * stride;
     // Where a row enters and leaves the sweep's rectangle. A level or upright one never does.
-    const perAlong = 1 / (dx || 1e-12);
-    const perAcross = 1 / (-dy || 1e-12);
+    const perAlong = 1 / (alongStep || 1e-12);
+    const perAcross = 1 / (acrossStep || 1e-12);
     const alongIn = (perAlong > 0 ? -behind : far) * perAlong;
     const alongOut = (perAlong > 0 ? far : -behind) * perAlong;
     const acrossSpan = Math.abs(widest * perAcross);
 
-    for (let row = firstRow; row <= lastRow; row++) {
-      const rowAlong = originX * dx + (originY + row) * dy;
-      const rowAcross = (originY + row) * dx - originX * dy;
+    for (let row = Math.max(0, Math.ceil(highest / stride)); row <= lastRow; row++) {
+      const rowAlong = originX * dx + (originY + row * stride) * dy;
+      const rowAcross = (originY + row * stride) * dx - originX * dy;
       let enter = alongIn - rowAlong * perAlong;
       let leave = alongOut - rowAlong * perAlong;
       const axis = -rowAcross * perAcross;
       if (axis - acrossSpan > enter) enter = axis - acrossSpan;
       if (axis + acrossSpan < leave) leave = axis + acrossSpan;
-      if (enter >= PATCH || leave < 0 || enter > leave) continue;
+      if (enter >= side || leave < 0 || enter > leave) continue;
       const start = enter < 0 ? 0 : (enter + 1) | 0;
-      const end = leave >= PATCH ? PATCH : (leave + 1) | 0;
+      const end = leave >= side ? side : (leave + 1) | 0;
       if (start < rowStart[row]) rowStart[row] = start;
       if (end > rowEnd[row]) rowEnd[row] = end;
 
       for (let column = start, index = row * PATCH + start; column < end; column++, index++) {
-        const along = rowAlong + column * dx;
-        const across = rowAcross - column * dy;
+        const along = rowAlong + column * alongStep;
+        const across = rowAcross + column * acrossStep;
         let distance = across < 0 ? -across : across;
         let share;
         if (along > 0 && along < length) {
@@ -123,8 +114,11 @@ export class Patch {
         const radius = fromRadius + growth * share;
         if (distance >= radius) continue;
         if (radius - distance > depth[index]) depth[index] = radius - distance;
-        const place = middle + ((across < 0 ? -distance : distance) / radius) * middle;
-        const pressed = (fromLoad + loadGrowth * share) * profile[place | 0];
+        const toStep = steps / radius;
+        const pressed =
+          (fromLoad + loadGrowth * share) *
+          falloff[(distance * toStep) | 0] *
+          streak[(steps + across * toStep) | 0];
         if (pressed > load[index]) load[index] = pressed;
       }
     }

@@ -1,3 +1,4 @@
+import type { Point } from '../../../types/geometry';
 import type { Texture } from './Texture';
 
 /** One row of a stroke's pixels, to be shaded from `start` up to `end`. */
@@ -6,7 +7,7 @@ export interface PigmentRow {
   end: number;
   /** How far inside the stroke's fringe each pixel is, in view pixels; 0 outside. */
   depth: Float32Array;
-  /** The most that any pass of the stroke pressed on each pixel: its load times its profile. */
+  /** The most that any pass of the stroke pressed on each pixel: its load, after falloff and streaks. */
   load: Float32Array;
   /** The values, 0–1, of each of the recipe's textures. */
   textures: Float32Array[];
@@ -18,13 +19,15 @@ export interface PigmentRow {
 export interface TextureUse {
   texture: Texture;
   texel: number;
-  shift?: number;
+  shift: Point;
 }
 
 /** How one stroke is shaded at one scale. */
 export interface Recipe {
-  /** The share of the load that lands across the stroke, from one edge (-1) to the other (1). */
-  profile(across: number): number;
+  /** The share of the load that lands at a distance from the path, from 0 to the fringe at 1. */
+  falloff(distance: number): number;
+  /** A factor on that which runs along the stroke, from one side (-1) to the other (1). */
+  streak?(across: number): number;
   textures: TextureUse[];
   shade(row: PigmentRow): void;
 }

@@ -1,16 +1,23 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
+import type { BlendMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { Box, RasterView } from '../../../types/geometry';
 import type { Steps } from '../../../utils/steps';
 import type { StrokeStyle } from '../brushes';
 import { dabBounds, forEachCell } from '../dabs';
 import type { Dab } from '../dabs';
 import type { InkMedium } from '../InkMedium';
-import { PATCH, Patch, PROFILE_STEPS, sweepBetween } from './Patch';
-import type { Sweep } from './Patch';
-import { PatchPainter } from './PatchPainter';
+import { PATCH, Patch, tabulate } from './Patch';
+import type { Profile } from './Patch';
+import { PatchShader } from './PatchShader';
+import type { ShadedPatch } from './PatchShader';
 import type { Pigment } from './Pigment';
+import { mayTouch, sweepBetween } from './sweeps';
+import type { Sweep } from './sweeps';
 
 const SWEEPS_PER_STEP = 100;
+/** A live tip is shaded again on every move, so a wider one is shaded in blocks until it moves on. */
+const WIDEST_EXACT_TIP = 140;
+const STRIDES = [1, 2, 3, 4, 6, 8, 12];
 const BLANK = new Patch();
 // Shared by all strokes: it is never in use across a yield.
 const scratch = new Patch();
@@ -21,15 +28,26 @@ interface Cell {
   sweeps: Sweep[];
 }
 
+interface Settled {
+  patch: Patch;
+  /** Made when first needed. */
+  shaded?: ShadedPatch | null;
+}
+
 /**
  * A textured stroke, shaded in JavaScript only where it touches. Each pixel depends on nothing but
- * the dabs and its place on the paper, so live, finished and tiled strokes agree.
+ * the dabs and its place on the paper, so live, finished and tiled strokes agree. SkSL is no
+ * option: on CanvasKit's CPU surfaces it takes 750 ns a pixel.
  */
 export class PigmentInk implements InkMedium {
-  private readonly painter: PatchPainter;
-  private readonly profile = new Float32Array(PROFILE_STEPS + 1);
+  readonly grid: number;
+
+  private readonly tipStride: number;
+  private readonly blend: SkPaint = Skia.Paint();
+  private readonly shader: PatchShader;
+  private readonly profile: Profile;
   /** What the fixed dabs of a live stroke have pressed so far. */
-  private readonly patches = new Map<number, Patch>();
+  private readonly settled = new Map<number, Settled>();
   private pressed = 0;
   private tip = new Map<number, Cell>();
 
@@ -39,23 +57,22 @@ export class PigmentInk implements InkMedium {
     private readonly view: RasterView,
   ) {
     const recipe = pigment.recipe(stroke.size, view.scale, seedOf(stroke.id));
-    this.painter = new PatchPainter(recipe, stroke.color, view);
-    for (let step = 0; step <= PROFILE_STEPS; step++) {
-      this.profile[step] = recipe.profile(((step + 0.5) / PROFILE_STEPS) * 2 - 1);
-    }
+    this.shader = new PatchShader(recipe, stroke.color, view);
+    this.profile = tabulate(recipe);
+    const width = stroke.size * view.scale * pigment.spread;
+    this.tipStride = STRIDES.find((stride) => width / stride <= WIDEST_EXACT_TIP) ?? 16;
+    this.grid = this.tipStride > 1 ? PATCH : 1;
   }
 
-  *paintWhole(canvas: SkCanvas, dabs: Dab[]): Steps {
-    const whole = { ...this.view, x: 0, y: 0 };
+  *paintWhole(canvas: SkCanvas, dabs: Dab[], blendMode: BlendMode): Steps {
+    this.blend.setBlendMode(blendMode);
     const cells = new Map<number, Cell>();
     for (let start = 0; start < dabs.length; start += SWEEPS_PER_STEP) {
       this.sort(cells, dabs, start, Math.min(dabs.length, start + SWEEPS_PER_STEP), true);
       yield;
     }
     for (const cell of cells.values()) {
-      scratch.copy(BLANK);
-      this.press(scratch, cell);
-      this.painter.paint(canvas, scratch, cell.x, cell.y, whole);
+      this.paintOver(canvas, BLANK, cell, { ...this.view, x: 0, y: 0 }, 1);
       yield;
     }
   }
@@ -65,8 +82,9 @@ export class PigmentInk implements InkMedium {
     this.sort(cells, fixed, this.pressed, fixed.length, false);
     this.pressed = fixed.length;
     cells.forEach((cell, key) => {
-      const patch = this.patches.get(key) ?? new Patch();
-      this.patches.set(key, patch);
+      const { patch, shaded } = this.settled.get(key) ?? { patch: new Patch() };
+      shaded?.image.dispose();
+      this.settled.set(key, { patch });
       this.press(patch, cell);
     });
     const lead = fixed.slice(-2);
@@ -76,19 +94,39 @@ export class PigmentInk implements InkMedium {
 
   paintLive(canvas: SkCanvas, box: Box): void {
     forEachCell(box, PATCH, (key, x, y) => {
-      let patch = this.patches.get(key);
+      const settled = this.settled.get(key);
       const tip = this.tip.get(key);
       if (tip) {
-        scratch.copy(patch ?? BLANK);
-        patch = scratch;
-        this.press(patch, tip);
+        this.paintOver(canvas, settled?.patch ?? BLANK, tip, box, this.tipStride);
+      } else if (settled) {
+        settled.shaded ??= this.shader.shade(settled.patch, x, y, {
+          x,
+          y,
+          width: PATCH,
+          height: PATCH,
+        });
+        if (settled.shaded) this.draw(canvas, settled.shaded);
       }
-      if (patch) this.painter.paint(canvas, patch, x, y, box);
     });
   }
 
   dispose(): void {
-    this.patches.clear();
+    this.blend.dispose();
+    this.settled.forEach(({ shaded }) => shaded?.image.dispose());
+    this.settled.clear();
+  }
+
+  /** Paints a cell's sweeps on top of what `base` holds, and leaves `base` as it is. */
+  private paintOver(canvas: SkCanvas, base: Patch, cell: Cell, box: Box, stride: number): void {
+    scratch.copy(base, stride);
+    this.press(scratch, cell);
+    const shaded = this.shader.shade(scratch, cell.x, cell.y, box);
+    if (shaded) this.draw(canvas, shaded);
+    shaded?.image.dispose();
+  }
+
+  private draw(canvas: SkCanvas, { image, x, y }: ShadedPatch): void {
+    canvas.drawImage(image, x, y, this.blend);
   }
 
   /** Files the sweeps that end on dabs `start` to `end` under the cells that they may touch. */
@@ -102,7 +140,7 @@ export class PigmentInk implements InkMedium {
       const isLast = ends && index === dabs.length - 1;
       const sweep = sweepBetween(dabs[index - 2], from, dabs[index], isLast, this.pigment.loadAt);
       forEachCell(bounds, PATCH, (key, x, y) => {
-        if (!mayTouch(sweep, x, y)) return;
+        if (!mayTouch(sweep, x, y, PATCH)) return;
         const cell = cells.get(key);
         if (cell) cell.sweeps.push(sweep);
         else cells.set(key, { x, y, sweeps: [sweep] });
@@ -113,18 +151,6 @@ export class PigmentInk implements InkMedium {
   private press(patch: Patch, { x, y, sweeps }: Cell): void {
     for (const sweep of sweeps) patch.press(sweep, x, y, this.profile);
   }
-}
-
-function mayTouch({ from, to, dx, dy, length, behind, ahead }: Sweep, x: number, y: number) {
-  const half = PATCH / 2;
-  const margin = half * (Math.abs(dx) + Math.abs(dy)) + 1;
-  const along = (x + half - from.x) * dx + (y + half - from.y) * dy;
-  const across = (y + half - from.y) * dx - (x + half - from.x) * dy;
-  return (
-    along > -behind - margin &&
-    along < length + ahead + margin &&
-    Math.abs(across) < Math.max(from.radius, to.radius) + margin
-  );
 }
 
 function seedOf(id: string): number {

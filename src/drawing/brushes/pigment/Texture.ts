@@ -1,15 +1,6 @@
-import { latticeRandom } from '../../../utils/noise';
-
-const SIDE = 256;
-const MASK = SIDE - 1;
+export const SIDE = 256;
+export const MASK = SIDE - 1;
 const LEVELS = 1024;
-
-/** Smooth noise with this many cells across and down the tile. */
-export interface Octave {
-  across: number;
-  down: number;
-  weight: number;
-}
 
 /**
  * A seamless tile of noise, made on first use. Its values are spread evenly over 0–1, so the part
@@ -18,14 +9,20 @@ export interface Octave {
 export class Texture {
   private texels: Float32Array | undefined;
 
-  constructor(
-    private readonly seed: number,
-    private readonly octaves: Octave[],
-  ) {}
+  /** `make` gives SIDE × SIDE values between 0 and 1. */
+  constructor(private readonly make: () => Float32Array) {}
 
   /** Fills `row` from `start` to `end`, where `start` is at texel (x, y) and a pixel is `step`. */
   readRow(row: Float32Array, start: number, end: number, x: number, y: number, step: number): void {
-    const texels = (this.texels ??= evenOut(this.sumOctaves()));
+    const texels = (this.texels ??= evenOut(this.make()));
+    if (step >= 1) {
+      // Texels are no larger than pixels, so blending them would not show.
+      const line = ((y + 0.5) & MASK) * SIDE;
+      for (let index = start, at = x + 0.5; index < end; index++, at += step) {
+        row[index] = texels[line + (at & MASK)];
+      }
+      return;
+    }
     const top = Math.floor(y);
     const down = y - top;
     const upper = (top & MASK) * SIDE;
@@ -45,43 +42,6 @@ export class Texture {
       row[index] = left + (right - left) * across;
       across += step;
     }
-  }
-
-  private sumOctaves(): Float32Array {
-    const sum = new Float32Array(SIDE * SIDE);
-    const total = this.octaves.reduce((weights, { weight }) => weights + weight, 0);
-    this.octaves.forEach((octave, index) =>
-      addOctave(sum, { ...octave, weight: octave.weight / total }, this.seed * 16 + index),
-    );
-    return sum;
-  }
-}
-
-const ease = (share: number): number => share * share * (3 - 2 * share);
-
-/** Stretches each lattice row once and then blends rows, as a call per texel is slow on a phone. */
-function addOctave(sum: Float32Array, { across, down, weight }: Octave, seed: number): void {
-  const columns = Array.from({ length: SIDE }, (_, x) => (x * across) / SIDE);
-  const shares = columns.map((column) => ease(column % 1));
-  const rows = Array.from({ length: down }, (_, row) => {
-    const knots = new Float32Array(across + 1);
-    for (let knot = 0; knot < across; knot++) knots[knot] = latticeRandom(knot, row, seed) * weight;
-    knots[across] = knots[0];
-    // Sliding each row along keeps the lattice from showing as a grid.
-    const slide = Math.floor(latticeRandom(-1, row, seed) * SIDE);
-    const values = new Float32Array(SIDE);
-    for (let x = 0; x < SIDE; x++) {
-      const knot = columns[x] | 0;
-      values[(x + slide) & MASK] = knots[knot] + (knots[knot + 1] - knots[knot]) * shares[x];
-    }
-    return values;
-  });
-  for (let y = 0, index = 0; y < SIDE; y++) {
-    const row = (y * down) / SIDE;
-    const upper = rows[Math.floor(row)];
-    const lower = rows[(Math.floor(row) + 1) % down];
-    const share = ease(row % 1);
-    for (let x = 0; x < SIDE; x++) sum[index++] += upper[x] + (lower[x] - upper[x]) * share;
   }
 }
 

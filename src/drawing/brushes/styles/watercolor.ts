@@ -1,41 +1,29 @@
-import { latticeRandom } from '../../../utils/noise';
 import { clamp } from '../../../utils/numbers';
 import { ROUND_NIB, widthBetween } from '../Brush';
 import type { Brush } from '../Brush';
+import { CLOUDS, strokeShift, TOOTH, UNSHIFTED } from '../pigment/paper';
 import type { Recipe } from '../pigment/Pigment';
-import { Texture } from '../pigment/Texture';
-
-const SPREAD = 1.26;
-const GRANULES = new Texture(3, [
-  { across: 110, down: 100, weight: 0.8 },
-  { across: 50, down: 56, weight: 1 },
-]);
-const CLOUDS = new Texture(4, [
-  { across: 9, down: 10, weight: 1 },
-  { across: 23, down: 21, weight: 0.45 },
-  { across: 58, down: 61, weight: 0.2 },
-]);
 
 function recipe(size: number, scale: number, seed: number): Recipe {
-  const width = size * scale;
-  const wander = width * 0.1;
-  const inset = width * 0.07;
-  const creep = Math.min(1.6, size * 0.04) * scale;
-  const rimWidth = Math.max(0.8, Math.min(4, 0.8 + size * 0.04) * scale);
-  const granulation = 0.34 * clamp(scale * 1.5, 0, 1);
-  const shift = (salt: number): number => latticeRandom(salt, 0, seed) * 0x10000;
+  // In view pixels. The shore lies `inset` to `inset + wander` inside the fringe.
+  const inset = size * scale * 0.09;
+  const wander = size * scale * 0.14;
+  const creep = Math.min(1.5, size * 0.03) * scale;
+  const rimWidth = Math.max(0.8, (1.2 + size * 0.075) * scale);
+  const granulation = 0.26 * clamp(scale * 1.5, 0, 1);
   return {
-    profile: (across) => {
-      const inside = Math.min(1, (1 - Math.abs(across)) * 1.6);
+    // Eases in, so that a hard pass blends into a light one that it crosses.
+    falloff(distance) {
+      const inside = Math.min(1, (1 - distance) * 3.2);
       return inside * (2 - inside);
     },
     textures: [
-      { texture: GRANULES, texel: 1 },
-      { texture: CLOUDS, texel: 0.5 + size / 60, shift: shift(1) },
-      { texture: CLOUDS, texel: 2 + size / 30, shift: shift(2) },
+      { texture: TOOTH, texel: 0.7, shift: UNSHIFTED },
+      { texture: CLOUDS, texel: 0.7 + size / 70, shift: strokeShift(seed, 0) },
+      { texture: CLOUDS, texel: 1.6 + size / 36, shift: strokeShift(seed, 1) },
     ],
     shade({ start, end, depth, load, textures, alpha }) {
-      const granules = textures[0];
+      const tooth = textures[0];
       const shore = textures[1];
       const water = textures[2];
       for (let index = start; index < end; index++) {
@@ -44,23 +32,29 @@ function recipe(size: number, scale: number, seed: number): Recipe {
           alpha[index] = 0;
           continue;
         }
-        const granule = granules[index];
+        const valley = tooth[index];
         const wet = water[index];
-        const fringe = inset + shore[index] * wander + granule * creep;
+        const ripple = shore[index];
+        const pigment = load[index];
+        const fringe = inset + ripple * wander + valley * creep;
         const edge = deep - fringe;
-        const body = (0.2 + load[index] * 0.36) * (1.18 - wet * 0.42);
-        const bleed = wet > 0.5 ? (wet - 0.5) * 2 : 0;
+        // Water pushes pigment away, and where it is deepest the edge bleeds instead of drying hard.
+        let body = pigment * (1.16 - wet * 0.42 - ripple * 0.16);
+        // A bloom: a pale pool, ringed by the pigment that it pushed out.
+        const pool = wet + ripple * 0.16 + valley * 0.02 - 0.93;
+        if (pool > -0.1) body *= pool < 0 ? 1.14 + pool * 1.4 : 0.82 + 0.0064 / (pool + 0.02);
+        const bleed = wet < 0.62 ? 0 : wet > 0.87 ? 1 : (wet - 0.62) * 4;
         let tone = 0;
         if (edge < 1) {
-          const out = deep / (fringe + 1);
-          tone = body * bleed * out * out;
+          const near = deep / (fringe + 1);
+          tone = body * bleed * near * near;
         }
         if (edge > 0) {
           const rim = rimWidth / (rimWidth + edge);
-          const inner = body + rim * rim * (0.2 + load[index] * 0.5) * (1 - bleed * 0.85) * 1.1;
+          const inner = body + rim * rim * (0.2 + pigment * 0.7) * (1 - bleed * 0.9);
           tone = edge < 1 ? tone + (inner - tone) * edge : inner;
         }
-        alpha[index] = 255 * tone * (1 + (granule - 0.5) * granulation * (0.4 + wet * 0.8));
+        alpha[index] = 255 * tone * (1 + (valley - 0.5) * granulation * (0.25 + ripple));
       }
     },
   };
@@ -70,5 +64,6 @@ function recipe(size: number, scale: number, seed: number): Recipe {
 export const watercolor: Brush = {
   nib: ROUND_NIB,
   widthAt: widthBetween(0.62, 1.32),
-  pigment: { spread: SPREAD, core: 0.7, loadAt: (pressure) => pressure, recipe },
+  stains: true,
+  pigment: { spread: 1.34, core: 0.7, loadAt: (pressure) => 0.22 + pressure * 0.42, recipe },
 };
