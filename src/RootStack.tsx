@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { EditorScreen } from './screens/EditorScreen';
+import type { RouteParams } from './types/navigation';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+// A stroke or a slider that starts near the edge must not leave the screen.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+/** The app opens on the first route. */
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+    </Stack.Navigator>
+  );
+}
