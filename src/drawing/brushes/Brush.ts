@@ -14,13 +14,13 @@ export const ROUND_NIB: Nib = { angle: 0, thickness: 1, squareness: 2 };
 
 export interface Brush {
   nib: Nib;
-  /** The width as a multiple of the size. It is 1 at half pressure and never falls as that rises. */
+  /** The width as a multiple of the size. It is 1 at half pressure, and rises with it. */
   widthAt(pressure: number): number;
   /** The length of each pointed end, in paper pixels. */
   taperLength?(size: number): number;
   /** For flat colour that lets what is under it show. */
   opacity?: number;
-  /** Tints earlier marks as a dye does: yellow over blue makes green, and black lines stay black. */
+  /** Tints earlier marks like dye: yellow over blue makes green, and black lines stay black. */
   stains?: boolean;
   /** For a textured brush, which is shaded pixel by pixel. Its nib is round. */
   pigment?: Pigment;

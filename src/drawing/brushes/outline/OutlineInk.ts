@@ -11,7 +11,8 @@ import type { Dab } from '../dabs';
 import type { InkMedium } from '../InkMedium';
 import { nibPolygon } from './nibPolygon';
 import type { NibPolygon } from './nibPolygon';
-import { sweepOutline } from './sweepOutline';
+import { pieceOf, sweepOutline } from './sweepOutline';
+import type { Piece } from './sweepOutline';
 
 /** Steps to a path. A live stroke redraws only its last path; earlier ones are kept as pixels. */
 const PIECE = 32;
@@ -31,6 +32,7 @@ export class OutlineInk implements InkMedium {
   private readonly tiles = new Map<number, Tile>();
   /** The dab where the part that is not yet in the tiles starts. */
   private kept = 0;
+  /** That part, after the dab that leads up to it. */
   private rest: Dab[] = [];
 
   constructor(
@@ -49,12 +51,12 @@ export class OutlineInk implements InkMedium {
     const isTranslucent = this.opacity < 1;
     const needsTiles = isTranslucent && dabs.length > LONGEST_PATH;
     for (let start = 0; needsTiles && start < dabs.length - 1; start += PIECE) {
-      this.keep(dabs.slice(start, start + PIECE + 1));
+      this.keep(pieceOf(dabs, start, PIECE));
       yield;
     }
     this.color.setBlendMode(blendMode);
     this.color.setAlphaf(this.opacity);
-    if (!needsTiles) yield* this.fillPieces(canvas, dabs, isTranslucent ? LONGEST_PATH : PIECE);
+    if (!needsTiles) yield* this.fillPieces(canvas, dabs, 0, isTranslucent ? LONGEST_PATH : PIECE);
     for (const tile of this.tiles.values()) {
       this.drawTile(canvas, tile);
       yield;
@@ -63,9 +65,9 @@ export class OutlineInk implements InkMedium {
 
   update(fixed: Dab[], tip: Dab[]): void {
     for (; this.kept + PIECE < fixed.length; this.kept += PIECE) {
-      this.keep(fixed.slice(this.kept, this.kept + PIECE + 1));
+      this.keep({ ...pieceOf(fixed, this.kept, PIECE), continues: true });
     }
-    this.rest = fixed.slice(this.kept).concat(tip);
+    this.rest = fixed.slice(Math.max(0, this.kept - 1)).concat(tip);
   }
 
   paintLive(canvas: SkCanvas, box: Box): void {
@@ -81,7 +83,7 @@ export class OutlineInk implements InkMedium {
       const tile = this.tiles.get(key);
       if (tile) this.drawTile(canvas, tile);
     });
-    runAtOnce(this.fillPieces(canvas, this.rest, PIECE));
+    runAtOnce(this.fillPieces(canvas, this.rest, Math.min(1, this.kept), PIECE));
     canvas.restoreToCount(depth);
   }
 
@@ -91,10 +93,10 @@ export class OutlineInk implements InkMedium {
     this.tiles.clear();
   }
 
-  private *fillPieces(canvas: SkCanvas, dabs: Dab[], steps: number): Steps {
-    for (let start = 0; start < Math.max(1, dabs.length - 1); start += steps) {
-      const piece = dabs.slice(start, start + steps + 1);
-      if (!dabBounds(piece, this.view)) continue;
+  private *fillPieces(canvas: SkCanvas, dabs: Dab[], from: number, steps: number): Steps {
+    for (let start = from; start < Math.max(1, dabs.length - 1); start += steps) {
+      const piece = pieceOf(dabs, start, steps);
+      if (!dabBounds(piece.dabs, this.view)) continue;
       const path = this.outline(piece);
       canvas.drawPath(path, this.color);
       path.dispose();
@@ -102,8 +104,8 @@ export class OutlineInk implements InkMedium {
     }
   }
 
-  private keep(piece: Dab[]): void {
-    const bounds = dabBounds(piece, this.view);
+  private keep(piece: Piece): void {
+    const bounds = dabBounds(piece.dabs, this.view);
     if (!bounds) return;
     const path = this.outline(piece);
     forEachCell(bounds, TILE, (key, x, y) => {
@@ -128,7 +130,15 @@ export class OutlineInk implements InkMedium {
     image.dispose();
   }
 
-  private outline(piece: Dab[]): SkPath {
-    return Skia.Path.Polygon(sweepOutline(piece, this.nib), true);
+  private outline(piece: Piece): SkPath {
+    const corners = sweepOutline(piece, this.nib);
+    // On the web this is far quicker than Path.Polygon.
+    const builder = Skia.PathBuilder.Make().moveTo(corners[0].x, corners[0].y);
+    for (let index = 1; index < corners.length; index++) {
+      builder.lineTo(corners[index].x, corners[index].y);
+    }
+    const path = builder.close().build();
+    builder.dispose();
+    return path;
   }
 }

@@ -60,7 +60,7 @@ export class Patch {
   /** (left, top) is where the patch lies in the view. */
   press(sweep: Sweep, left: number, top: number, { falloff, streak }: Profile): void {
     const { depth, load, rowStart, rowEnd, stride } = this;
-    const { from, to, fromLoad, length, dx, dy, behind } = sweep;
+    const { from, to, fromLoad, length, dx, dy, behind, lean } = sweep;
     const sqrt = Math.sqrt;
     // Half a pixel more, for antialiasing.
     const fromRadius = from.radius + 0.5;
@@ -104,10 +104,11 @@ export class Patch {
         const across = rowAcross + column * acrossStep;
         let distance = across < 0 ? -across : across;
         let share;
-        if (along > 0 && along < length) {
+        if (lean === 0 && along > 0 && along < length) {
           share = along / length;
         } else {
-          share = along > 0 || (length === 0 && growth > 0) ? 1 : 0;
+          const best = along + (distance + 0.01) * lean;
+          share = best <= 0 ? 0 : best >= length ? 1 : best / length;
           const past = along - share * length;
           distance = sqrt(past * past + across * across);
         }

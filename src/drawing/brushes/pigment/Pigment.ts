@@ -7,7 +7,7 @@ export interface PigmentRow {
   end: number;
   /** How far inside the stroke's fringe each pixel is, in view pixels; 0 outside. */
   depth: Float32Array;
-  /** The most that any pass of the stroke pressed on each pixel: its load, after falloff and streaks. */
+  /** The most that any pass of the stroke pressed on each pixel: its load, falloff and streak. */
   load: Float32Array;
   /** The values, 0–1, of each of the recipe's textures. */
   textures: Float32Array[];

@@ -15,7 +15,7 @@ import { mayTouch, sweepBetween } from './sweeps';
 import type { Sweep } from './sweeps';
 
 const SWEEPS_PER_STEP = 100;
-/** A live tip is shaded again on every move, so a wider one is shaded in blocks until it moves on. */
+/** A live tip is shaded again on every move, so one wider than this is shaded in blocks. */
 const WIDEST_EXACT_TIP = 140;
 const STRIDES = [1, 2, 3, 4, 6, 8, 12];
 const BLANK = new Patch();

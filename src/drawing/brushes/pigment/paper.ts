@@ -52,7 +52,7 @@ function scatterBumps(): Float32Array {
 
 const ease = (share: number): number => share * share * (3 - 2 * share);
 
-/** Smooth noise of `across` × `down` cells. It works by rows: a call per texel is slow on a phone. */
+/** Smooth noise of `across` × `down` cells. By rows, as a call per texel is slow on a phone. */
 function addOctave(sum: Float32Array, across: number, down: number, weight: number): void {
   const columns = Array.from({ length: SIDE }, (_, x) => (x * across) / SIDE);
   const shares = columns.map((column) => ease(column % 1));

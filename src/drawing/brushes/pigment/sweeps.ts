@@ -16,6 +16,8 @@ export interface Sweep {
   /** How far behind the start, and past the end, no neighbouring sweep covers. */
   behind: number;
   ahead: number;
+  /** In a steep sweep, the dab that best covers a pixel is this far on for each pixel across. */
+  lean: number;
 }
 
 /** `before` is the dab that leads up to `from`, if there is one. */
@@ -29,7 +31,9 @@ export function sweepBetween(
   const length = Math.hypot(to.x - from.x, to.y - from.y);
   const dx = length > 0 ? (to.x - from.x) / length : 1;
   const dy = length > 0 ? (to.y - from.y) / length : 0;
-  const isSteep = Math.abs(to.radius - from.radius) >= length * STEEP;
+  const growth = to.radius - from.radius;
+  const isSteep = Math.abs(growth) >= length * STEEP;
+  const widest = Math.max(from.radius, to.radius) + 0.5;
   // The outside of a turn is all that the last sweep left open: redoing the whole round end on
   // every step would visit each pixel of a wide stroke many times.
   let open = 1;
@@ -48,8 +52,9 @@ export function sweepBetween(
     length,
     dx,
     dy,
-    behind: (from.radius + 0.5) * open + 0.01,
-    ahead: isLast || isSteep ? to.radius + 0.5 : 0.01,
+    behind: widest * open + 0.01,
+    ahead: isLast || isSteep ? widest : 0.01,
+    lean: isSteep ? growth / Math.sqrt(Math.max(1e-12, length * length - growth * growth)) : 0,
   };
 }
 

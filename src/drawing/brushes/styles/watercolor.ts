@@ -38,7 +38,7 @@ function recipe(size: number, scale: number, seed: number): Recipe {
         const pigment = load[index];
         const fringe = inset + ripple * wander + valley * creep;
         const edge = deep - fringe;
-        // Water pushes pigment away, and where it is deepest the edge bleeds instead of drying hard.
+        // Water pushes pigment away, and where it is deepest the edge bleeds and has no rim.
         let body = pigment * (1.16 - wet * 0.42 - ripple * 0.16);
         // A bloom: a pale pool, ringed by the pigment that it pushed out.
         const pool = wet + ripple * 0.16 + valley * 0.02 - 0.93;
