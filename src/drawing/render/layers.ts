@@ -8,7 +8,7 @@ import { paintFill } from '../fill/paintFill';
 import type { MaskLibrary } from './MaskLibrary';
 import { paintText } from './text';
 
-/** `lines` shows over `fills`. `walls` is never shown: it holds the outlines that stop a fill. */
+/** `lines` shows over `fills`. `walls` is never shown: it is `lines` made solid, for the fill. */
 export type LayerName = 'fills' | 'lines' | 'walls';
 
 export interface PaintOptions {
@@ -19,8 +19,7 @@ export interface PaintOptions {
 
 /** What a layer holds, in the order it was made. */
 export function layerItems({ strokes, fills, texts }: FrameArt, layer: LayerName): FrameItem[] {
-  if (layer === 'walls') return strokes;
-  if (layer === 'lines') {
+  if (layer !== 'fills') {
     const recolorings = fills.filter(({ target }) => target === 'ink');
     return mergeByOrder(strokes, mergeByOrder(recolorings, texts));
   }

@@ -1,0 +1,35 @@
+import type { Box, Point, Size } from '../../types/geometry';
+
+export function boxOfPaper({ width, height }: Size): Box {
+  return { x: 0, y: 0, width, height };
+}
+
+/** The one pixel that holds a point. */
+export function boxOfPixel({ x, y }: Point): Box {
+  return { x: Math.floor(x), y: Math.floor(y), width: 1, height: 1 };
+}
+
+export function holdsPoint(box: Box, { x, y }: Point): boolean {
+  return x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
+}
+
+/** `box` with a margin on every side, as far as `limit` allows. */
+export function widenBox(box: Box, margin: number, limit?: Box): Box {
+  let [left, top] = [box.x - margin, box.y - margin];
+  let [right, bottom] = [box.x + box.width + margin, box.y + box.height + margin];
+  if (limit) {
+    left = Math.max(left, limit.x);
+    top = Math.max(top, limit.y);
+    right = Math.min(right, limit.x + limit.width);
+    bottom = Math.min(bottom, limit.y + limit.height);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export function boxAround(first: Box, second: Box): Box {
+  const x = Math.min(first.x, second.x);
+  const y = Math.min(first.y, second.y);
+  const right = Math.max(first.x + first.width, second.x + second.width);
+  const bottom = Math.max(first.y + first.height, second.y + second.height);
+  return { x, y, width: right - x, height: bottom - y };
+}

@@ -1,0 +1,61 @@
+import type { Box } from '../../types/geometry';
+import { holdsPoint } from './boxes';
+import type { Region } from './flood';
+import { bridgeNumber } from './gaps/marks';
+import { pointAt } from './Picture';
+import type { Picture } from './Picture';
+
+const SOLID = 240;
+const WIDEST_CRACK = 3;
+
+/**
+ * Where two lines meet at a narrow angle, a hairline of half-covered pixels runs on between them,
+ * too dark for the flood. This adds such cracks to the region, as far as `box`.
+ */
+export function seepIntoCracks(
+  ink: Picture,
+  { runEnds, rowStarts, rowEnds }: Region,
+  box: Box,
+): void {
+  const { pixels, width } = ink;
+  const isWalledIn = (index: number, step: number): boolean => {
+    let before = 1;
+    while (before <= WIDEST_CRACK && pixels[index - before * step] >>> 24 < SOLID) before++;
+    for (let after = 1; before + after <= WIDEST_CRACK + 1; after++) {
+      if (pixels[index + after * step] >>> 24 >= SOLID) return true;
+    }
+    return false;
+  };
+  const isCrack = (index: number): boolean => isWalledIn(index, 1) || isWalledIn(index, width);
+  const around = [-1, 1, -width, width, -width - 1, -width + 1, width - 1, width + 1];
+
+  const seepFrom = (tip: number): void => {
+    if (!isCrack(tip)) return;
+    const pending = [tip];
+    for (let from = pending.pop(); from !== undefined; from = pending.pop()) {
+      for (const step of around) {
+        const index = from + step;
+        if (runEnds[index] !== 0 || pixels[index] >>> 24 >= SOLID || !isCrack(index)) continue;
+        if (bridgeNumber(pixels[index]) >= 0 || !holdsPoint(box, pointAt(ink, index))) continue;
+        runEnds[index] = (index % width) + 1;
+        pending.push(index);
+      }
+    }
+  };
+
+  const twoRows = 2 * width;
+  for (let y = box.y - ink.y, last = y + box.height; y < last; y++) {
+    const row = y * width;
+    const rowEnd = row + rowEnds[y];
+    for (let start = row + rowStarts[y]; start < rowEnd; start++) {
+      while (runEnds[start] === 0) start++;
+      const end = row + runEnds[start] - 1;
+      // A crack starts only where the region is narrow one way or the other.
+      const isNarrow = end - start < 2;
+      if (isNarrow || (pixels[start - twoRows] !== 0 && pixels[start + twoRows] !== 0))
+        seepFrom(start);
+      if (pixels[end - twoRows] !== 0 && pixels[end + twoRows] !== 0) seepFrom(end);
+      start = end;
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { holdsPoint } from '../boxes';
+import { indexAt, isInk, pointAt } from '../Picture';
+import type { Mask, Picture } from '../Picture';
+import { sideOf } from './bridges';
+import type { Bridge } from './bridges';
+import { bridgeNumber } from './marks';
+
+/** Fills from both sides overlap by twice this, so that no paper shows along their seam. */
+const OVERLAP = 0.6;
+const PROBE = 2.5;
+
+/** Replaces the stair steps that a bridge left in a mask with a straight antialiased edge. */
+export function smoothBridgeEdge(ink: Picture, mask: Mask, bridge: Bridge): void {
+  const { from, to, span } = bridge;
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const normal = { x: (from.y - to.y) / length, y: (to.x - from.x) / length };
+  const step = Math.abs(normal.x) > Math.abs(normal.y) ? 1 : ink.width;
+  const covers = new Map<number, number>();
+  for (const middle of span) {
+    const { x, y } = pointAt(ink, middle);
+    const [isAhead, isBehind] = [PROBE, -PROBE].map((distance) => {
+      const probe = { x: x + normal.x * distance, y: y + normal.y * distance };
+      return holdsPoint(mask, probe) && mask.alpha[indexAt(mask, probe)] === 255;
+    });
+    if (isAhead === isBehind) continue;
+    for (let index = middle - 2 * step; index <= middle + 2 * step; index += step) {
+      const pixel = ink.pixels[index];
+      if (isInk(pixel) && bridgeNumber(pixel) < 0) continue;
+      const inward = (sideOf(bridge, pointAt(ink, index)) / length) * (isAhead ? 1 : -1);
+      covers.set(index, 255 * Math.max(0, Math.min(1, inward + 0.5 + OVERLAP)));
+    }
+  }
+  covers.forEach((cover, index) => (mask.alpha[index] = cover));
+}

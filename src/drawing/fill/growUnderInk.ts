@@ -1,0 +1,125 @@
+import type { Box } from '../../types/geometry';
+import type { Region } from './flood';
+import { indexAt, TOLERANCE } from './Picture';
+import type { Mask, Picture } from './Picture';
+
+// Each ink pixel gets a depth: how much ink lies between it and the nearest bare paper, itself
+// included. Its lowest bit is set when that paper is the region's. Depths share the region's
+// array, above any column number.
+const OUTSIDE = 4096;
+const INSIDE = OUTSIDE + 1;
+const UNREACHED = 0xff00;
+
+/**
+ * The region, grown to the middle of the ink around it and all the way under the ink within it.
+ * Only `box` is looked at, which must lie inside the picture's border. Uses up `region` and
+ * `scratch`, an array as long as the picture.
+ */
+export function growUnderInk(ink: Picture, region: Region, box: Box, scratch: Int32Array): Mask {
+  const { x, y, width, height } = ink;
+  const mask = { x, y, width, height, alpha: new Uint8Array(width * height) };
+  const inkRuns = sweepDown(ink, region.runEnds, box, mask.alpha, scratch);
+  sweepUp(ink, region.runEnds, inkRuns, mask.alpha);
+  return mask;
+}
+
+/** Carries depths down and to the right, and returns the runs of ink as pairs of indices. */
+function sweepDown(
+  ink: Picture,
+  depths: Uint16Array,
+  box: Box,
+  alpha: Uint8Array,
+  runs: Int32Array,
+): Int32Array {
+  const { pixels, width } = ink;
+  const [outside, inside, unreached, tolerance] = [OUTSIDE, INSIDE, UNREACHED, TOLERANCE];
+  // Nothing competes from beyond the paper's edge.
+  depths.fill(unreached, 0, width).fill(unreached, depths.length - width);
+  let count = 0;
+  let rowStart = indexAt(ink, box);
+  for (let rows = box.height; rows > 0; rows--, rowStart += width) {
+    const row = rowStart - (box.x - ink.x);
+    const rowEnd = rowStart + box.width;
+    depths[row + width - 1] = unreached;
+    let depth = rowStart === row + 1 ? unreached : outside;
+    let index = rowStart;
+    while (index < rowEnd) {
+      const runEnd = depths[index];
+      if (runEnd !== 0) {
+        alpha.fill(255, index, row + runEnd);
+        index = row + runEnd;
+        depth = inside;
+        continue;
+      }
+      let cover = pixels[index] >>> 24;
+      if (cover <= tolerance) {
+        index++;
+        while (index < rowEnd && (pixels[index] | depths[index]) === 0) index++;
+        depth = outside;
+        continue;
+      }
+      runs[count++] = index;
+      do {
+        let above = depths[index - width];
+        if (above < outside) above = above === 0 ? outside : inside;
+        if (above < depth) depth = above;
+        if (depth < unreached) depth += (cover >> 2) & 62;
+        depths[index] = depth;
+        cover = pixels[++index] >>> 24;
+      } while (cover > tolerance && index < rowEnd && (cover > 250 || depths[index] === 0));
+      runs[count++] = index;
+    }
+  }
+  return runs.subarray(0, count);
+}
+
+/** Carries depths up and to the left, which settles them, and covers the region's side. */
+function sweepUp(
+  { pixels, width }: Picture,
+  depths: Uint16Array,
+  runs: Int32Array,
+  alpha: Uint8Array,
+): void {
+  const [outside, inside] = [OUTSIDE, INSIDE];
+
+  /** Two neighbours on opposite sides: the deeper one holds the line's middle, and is shared. */
+  const share = (own: number, ownDepth: number, other: number, otherDepth: number): void => {
+    const excess = (ownDepth - 1 - otherDepth) / 2;
+    if (excess > 0) {
+      const cover = 255 - (255 * excess) / ((pixels[own] >>> 26) & 62);
+      if (cover < alpha[own]) alpha[own] = cover;
+    } else if (excess < 0) {
+      const cover = (255 * -excess) / ((pixels[other] >>> 26) & 62);
+      if (cover > alpha[other]) alpha[other] = cover;
+    }
+  };
+
+  for (let run = runs.length - 2; run >= 0; run -= 2) {
+    const start = runs[run];
+    let index = runs[run + 1];
+    let right = depths[index];
+    if (right < outside) right = right === 0 ? outside : inside;
+    while (--index >= start) {
+      let below = depths[index + width];
+      if (below < outside) below = below === 0 ? outside : inside;
+      let depth = (below < right ? below : right) + ((pixels[index] >>> 26) & 62);
+      const before = depths[index];
+      if (depth < before) depths[index] = depth;
+      else depth = before;
+
+      if (depth & 1) {
+        alpha[index] = 255;
+        if ((right & below & 1) === 0) {
+          if (!(right & 1) && right < UNREACHED) share(index, depth, index + 1, right);
+          if (!(below & 1) && below < UNREACHED) share(index, depth, index + width, below);
+        }
+      } else if (before === depth + 1) {
+        alpha[index] = 128;
+      } else if ((right | below) & 1) {
+        if (right & 1) share(index + 1, right, index, depth);
+        if (below & 1) share(index + width, below, index, depth);
+      }
+      right = depth;
+    }
+  }
+}
