@@ -1,0 +1,74 @@
+import { MaskLibrary } from '../../drawing/render/MaskLibrary';
+import { frameSelected } from '../../store/projectSlice';
+import { LENT_MASK_BYTES, SPARE_FRAMES } from '../../store/session/FrameMemory';
+import { disk } from '../helpers/phoneFiles';
+import { BLANK_PROJECT, levelStroke, patchFill, startApp } from '../helpers/projects';
+
+const FRAMES = 1000;
+const MASK_BYTES = 40_000;
+
+let app;
+let frameIds;
+let saved;
+
+beforeAll(async () => {
+  const masks = new MaskLibrary();
+  const fill = patchFill(masks, 1, 2);
+  // Padded to the size of an intricate mask.
+  const png = masks.png(fill.maskPath);
+  const padded = Buffer.concat([png, Buffer.alloc(MASK_BYTES - png.length - 4), png.slice(-4)]);
+  masks.add(fill.maskPath, Uint8Array.from(padded));
+  const frame = { strokes: [levelStroke(100)], fills: [fill], texts: [] };
+  const template = { id: 'long', frames: Array(FRAMES).fill(frame), masks };
+  await startApp().workspace.create({ ...BLANK_PROJECT, template });
+  saved = disk.snapshot();
+});
+
+beforeEach(async () => {
+  disk.reset(saved);
+  app = startApp();
+  const [{ id }] = await app.workspace.list();
+  expect(disk.logged('read')).toEqual([expect.stringMatching(/project\.json$/)]);
+  disk.log = [];
+  await app.workspace.open(id);
+  frameIds = app.state().project.frameOrder;
+});
+afterEach(() => app.workspace.close());
+
+async function flipTo(index) {
+  app.store.dispatch(frameSelected(frameIds[index]));
+  app.session.keepLoaded(frameIds.slice(Math.max(0, index - 1), index + 2));
+  await new Promise(setImmediate);
+}
+
+test('opening reads the project file and the first frame, and lists no folder', () => {
+  expect(disk.log).toEqual([
+    ['read', expect.stringMatching(/project\.json$/)],
+    ['read', expect.stringContaining(`/frames/${frameIds[0]}`)],
+    ['read', expect.stringContaining(`/masks/${frameIds[0]}`)],
+  ]);
+});
+
+test('reading every frame, as an export does, lends each its masks in bounded memory', async () => {
+  for (const frameId of frameIds) {
+    const { fills } = await app.session.readDrawing(frameId);
+    expect(app.session.masks.has(fills[0].maskPath)).toBe(true);
+    expect((app.session.masks.paths().length - 2) * MASK_BYTES).toBeLessThan(LENT_MASK_BYTES);
+  }
+  expect(Object.keys(app.state().drawings)).toEqual([frameIds[0]]);
+});
+
+test('flipping through holds a few frames, each read once, and keeps those with history', async () => {
+  app.draw(200);
+  for (let index = 1; index < 500; index++) {
+    await flipTo(index);
+    const { drawings } = app.state();
+    expect(Object.keys(drawings).length).toBeLessThanOrEqual(3 + SPARE_FRAMES + 1);
+    expect(drawings[frameIds[index + 1]]).toBeDefined();
+    const lost = Object.values(drawings).filter(({ fills }) => !app.session.masks.has(fills[0].maskPath));
+    expect(lost).toEqual([]);
+  }
+  await flipTo(495);
+  expect(disk.logged('read').filter((uri) => uri.includes('/frames/'))).toHaveLength(501);
+  expect(app.state().drawings[frameIds[0]].strokes).toHaveLength(2);
+});

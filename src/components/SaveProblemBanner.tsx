@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../config/theme';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useFrameProblem } from '../hooks/useFrameProblem';
+import { strings } from '../i18n';
+import { storageFullChanged } from '../store/projectSlice';
+import { Banner } from './Banner';
+import { UnsavedBanner } from './UnsavedBanner';
+
+/** For the editor: a failed save, too little room for a frame, or a damaged frame. */
+export function SaveProblemBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const saveFailed = useAppSelector((state) => state.project.saveFailed);
+  const storageFull = useAppSelector((state) => state.project.storageFull);
+  const frameProblem = useFrameProblem();
+  if (!saveFailed && !storageFull && !frameProblem) return null;
+
+  return (
+    <View style={styles.stack}>
+      <UnsavedBanner testID="editor-not-saved" />
+      {storageFull && (
+        <Banner
+          tone="warning"
+          message={strings.storage.almostFull}
+          testID="editor-storage-full"
+          onDismiss={() => dispatch(storageFullChanged(false))}
+        />
+      )}
+      {frameProblem && (
+        <Banner
+          tone="warning"
+          message={frameProblem.message}
+          testID="editor-frame-problem"
+          action={{
+            label: frameProblem.actionLabel,
+            testID: 'editor-frame-problem-accept',
+            onPress: frameProblem.accept,
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.xs, padding: space.xs },
+});
