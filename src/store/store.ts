@@ -4,12 +4,14 @@ import { entitlementReducer } from './entitlementSlice';
 import { projectReducer } from './projectSlice';
 import { settingsReducer } from './settingsSlice';
 import { toolsReducer } from './toolsSlice';
+import { traceReducer } from './traceSlice';
 
 const reducer = combineReducers({
   project: projectReducer,
   tools: toolsReducer,
   settings: settingsReducer,
   entitlement: entitlementReducer,
+  trace: traceReducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TRACE_OPACITY_RANGE } from '../../config/limits';
+import { space } from '../../config/theme';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useTrace } from '../../hooks/useTrace';
+import { useTraceImport } from '../../hooks/useTraceImport';
+import { strings } from '../../i18n';
+import { projectChanged } from '../../store/projectSlice';
+import { traceAdjustStarted } from '../../store/traceSlice';
+import { ActionButton } from '../ActionButton';
+import { Banner } from '../Banner';
+import { Sheet } from '../Sheet';
+import { Slider } from '../Slider';
+import { UiText } from '../UiText';
+
+interface TracePanelProps {
+  onClose: () => void;
+}
+
+export function TracePanel({ onClose }: TracePanelProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { trace, change } = useTrace();
+  const { busy, problem, choose } = useTraceImport();
+  const chooser = { testID: 'trace-choose', busy, onPress: choose };
+
+  return (
+    <Sheet title={strings.trace.title} testID="trace-panel" onClose={onClose}>
+      {problem !== null && <Banner testID="trace-problem" tone="warning" message={problem} />}
+      {trace ? (
+        <>
+          <View>
+            <UiText variant="smallStrong">{strings.trace.opacityOf(trace.opacity)}</UiText>
+            <Slider
+              label={strings.trace.opacity}
+              testID="trace-opacity"
+              range={TRACE_OPACITY_RANGE}
+              step={0.05}
+              value={trace.opacity}
+              onChange={(opacity) => change({ opacity })}
+            />
+          </View>
+          <ActionButton
+            icon="move"
+            label={strings.trace.adjust}
+            testID="trace-adjust"
+            onPress={() => {
+              dispatch(traceAdjustStarted());
+              onClose();
+            }}
+          />
+          <View style={styles.row}>
+            <ActionButton
+              {...chooser}
+              kind="secondary"
+              compact
+              label={strings.trace.replace}
+              style={styles.half}
+            />
+            <ActionButton
+              kind="secondary"
+              compact
+              label={strings.trace.remove}
+              testID="trace-remove"
+              onPress={() => dispatch(projectChanged({ trace: null }))}
+              style={styles.half}
+            />
+          </View>
+        </>
+      ) : (
+        <>
+          <UiText color="textSecondary">{strings.trace.hint}</UiText>
+          <ActionButton {...chooser} icon="image-outline" label={strings.trace.choose} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+});
