@@ -1,0 +1,104 @@
+import { readRgba } from '../../drawing/render/pixels';
+import { strings } from '../../i18n';
+import type { ExportFormat, ExportJob, ExportOptions } from '../../types/export';
+import type { Size } from '../../types/geometry';
+import { newId } from '../../utils/ids';
+import { FREE_MAX_SIDE, grantedExport } from '../billing/gates';
+import { ExportRefusal } from './ExportRefusal';
+import { openFilm } from './film';
+import type { ExportSource, Film } from './film';
+import { describeFile, FORMATS } from './formats';
+import { encodeGif } from './gif/encodeGif';
+import { encodeMp4 } from './mp4/encodeMp4';
+import { adoptOutput, clearOutputs, writeOutput } from './outputFiles';
+import { encodePdf } from './pdf/encodePdf';
+import { PRINT_SIDE } from './pdf/sheet';
+import { encodeApng } from './png/encodeApng';
+import { encodePngZip } from './png/encodePngZip';
+
+export interface ExportRequest {
+  source: ExportSource;
+  options: ExportOptions;
+  isPro: boolean;
+  signal: AbortSignal;
+  onChange(job: ExportJob): void;
+}
+
+// Jobs share a folder and a video encoder, and a cancelled one may still be winding down.
+let lastJob: Promise<unknown> = Promise.resolve();
+
+export function wantedSide(paper: Size, { format, fullSize }: ExportOptions): number {
+  if (format === 'pdf') return PRINT_SIDE;
+  return fullSize ? Math.max(paper.width, paper.height) : FREE_MAX_SIDE;
+}
+
+/** Gives the job as it ended: done, failed or cancelled. Only a job that is done leaves a file. */
+export function runExport({ source, options, isPro, signal, onChange }: ExportRequest): Promise<ExportJob> {
+  const { format } = options;
+  const wanted = {
+    format,
+    maxSide: wantedSide(source.project, options),
+    transparent: options.transparent && FORMATS[format].keepsAlpha,
+  };
+  const granted = grantedExport(isPro, wanted);
+  let job: ExportJob = {
+    id: newId(),
+    projectId: source.project.id,
+    ...wanted,
+    watermark: false,
+    ...granted,
+    state: 'queued',
+    progress: 0,
+    outputPath: null,
+    error: null,
+  };
+
+  function update(change: Partial<ExportJob>): ExportJob {
+    job = { ...job, ...change };
+    onChange(job);
+    return job;
+  }
+
+  async function run(): Promise<ExportJob> {
+    try {
+      if (!granted) throw new ExportRefusal(strings.export.needsPro);
+      clearOutputs();
+      update({ state: 'rendering' });
+      const film = openFilm(source, job, signal, (progress) => update({ progress }));
+      const outputPath = await encode(film, format);
+      // Printing and finishing a video cannot be interrupted, so their file is dropped afterwards.
+      if (signal.aborted) throw new Error('Cancelled');
+      return update({ state: 'done', outputPath });
+    } catch (error) {
+      update(signal.aborted ? { state: 'cancelled' } : { state: 'failed', error: explain(error) });
+      clearOutputs();
+      return job;
+    }
+  }
+
+  onChange(job);
+  const ended = lastJob.then(run, run);
+  lastJob = ended;
+  return ended;
+}
+
+async function encode(film: Film, format: ExportFormat): Promise<string> {
+  const file = describeFile(film.title, format);
+  switch (format) {
+    case 'mp4':
+      return adoptOutput(await encodeMp4(film.reel(readRgba), film.fps, film.size), file.name);
+    case 'pdf':
+      return adoptOutput(await encodePdf(film), file.name);
+    case 'gif':
+      return writeOutput(file, (write) => encodeGif(film, write));
+    case 'apng':
+      return writeOutput(file, (write) => encodeApng(film, write));
+    case 'png_zip':
+      return writeOutput(file, (write) => encodePngZip(film, write));
+  }
+}
+
+function explain(error: unknown): string {
+  if (error instanceof ExportRefusal) return error.message;
+  return strings.export.failed(error instanceof Error ? error.message : String(error));
+}
