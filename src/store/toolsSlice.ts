@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import type { BrushStyle, ShapeKind, TextItem } from '../types/frame';
-import { frameSelected, projectClosed } from './projectSlice';
+import { projectClosed } from './projectSlice';
 
 export type ToolName = 'brush' | 'eraser' | 'fill' | 'removeFill' | 'shapes' | 'text';
 
@@ -58,14 +58,12 @@ const slice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(frameSelected, (state) => ({ ...state, textDraft: null }))
-      .addCase(projectClosed, (state) => ({
-        ...state,
-        tool: 'brush',
-        pickingColor: false,
-        textDraft: null,
-      })),
+    builder.addCase(projectClosed, (state) => ({
+      ...state,
+      tool: 'brush',
+      pickingColor: false,
+      textDraft: null,
+    })),
 });
 
 export const toolsReducer = slice.reducer;

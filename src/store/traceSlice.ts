@@ -11,7 +11,11 @@ const slice = createSlice({
     traceAdjustEnded: () => ({ adjusting: false }),
   },
   extraReducers: (builder) =>
-    builder.addCase(projectChanged, (state, { payload }) => payload.trace === null ? { adjusting: false } : state).addMatcher(isAnyOf(toolsChanged, projectClosed), () => ({ adjusting: false })),
+    builder
+      .addCase(projectChanged, (state, { payload }) =>
+        payload.trace === null ? { adjusting: false } : state,
+      )
+      .addMatcher(isAnyOf(toolsChanged, projectClosed), () => ({ adjusting: false })),
 });
 
 export const traceReducer = slice.reducer;

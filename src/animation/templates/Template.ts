@@ -4,7 +4,8 @@ import type { Point } from '../../types/geometry';
 export type TemplateId = 'bouncing-ball' | 'stickman-wave' | 'walking-blob' | 'blinking-eye';
 
 /** A stroke, or a fill given by its outline. As in the editor, fills lie under all the strokes. */
-export type Piece = Omit<Stroke, 'id' | 'order'> | { kind: 'fill'; color: string; outline: Point[] };
+export type Piece =
+  Omit<Stroke, 'id' | 'order'> | { kind: 'fill'; color: string; outline: Point[] };
 
 export interface TemplateFrame {
   hold: number;

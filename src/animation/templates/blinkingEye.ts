@@ -46,7 +46,9 @@ function frame({ open, brow, hold }: Pose): TemplateFrame {
   const betweenLids = (center: Point, radius: number, color: string): Piece[] => {
     const outline = oval(center, radius, radius);
     const seen = outline.map(({ x, y }) => at(x, clamp(y, lidY(upper, x), lidY(lower, x))));
-    return outline.some(({ x, y }) => y > lidY(upper, x) + 10) && open > 0 ? [fill(seen, color)] : [];
+    return outline.some(({ x, y }) => y > lidY(upper, x) + 10) && open > 0
+      ? [fill(seen, color)]
+      : [];
   };
   const iris = at(CENTER.x, CENTER.y - 28);
 

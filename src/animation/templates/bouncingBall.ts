@@ -37,11 +37,18 @@ function frame({ height, stretch, hold }: Pose): TemplateFrame {
 
   const eyes = [-1, 1].map((side) =>
     squashed
-      ? line(bend(onBall(side * 0.42, -0.05), onBall(side * 0.3, -0.22), onBall(side * 0.18, -0.05)), 11)
+      ? line(
+          bend(onBall(side * 0.42, -0.05), onBall(side * 0.3, -0.22), onBall(side * 0.18, -0.05)),
+          11,
+        )
       : dot(onBall(side * 0.3, -0.1), 26),
   );
   const impact = [-72, -50, 50, 72].map((angle) =>
-    flick(straight(reach(at(MIDDLE, GROUND), angle, 265), reach(at(MIDDLE, GROUND), angle, 345)), 13, '#F59E0B'),
+    flick(
+      straight(reach(at(MIDDLE, GROUND), angle, 265), reach(at(MIDDLE, GROUND), angle, 345)),
+      13,
+      '#F59E0B',
+    ),
   );
 
   return {

@@ -47,7 +47,12 @@ export function oval(center: Point, radiusX: number, radiusY: number, from = 0, 
   });
 }
 
-function stroke(path: Point[], size: number, color: string, pressureAt: (t: number) => number): Piece {
+function stroke(
+  path: Point[],
+  size: number,
+  color: string,
+  pressureAt: (t: number) => number,
+): Piece {
   const points = path.map(({ x, y }, index) => ({
     x: Math.round(x * 10) / 10,
     y: Math.round(y * 10) / 10,

@@ -1,5 +1,18 @@
 import type { Point } from '../../types/geometry';
-import { at, bend, dot, fill, flick, line, outlined, oval, reach, straight, trace, TURN } from './sketching';
+import {
+  at,
+  bend,
+  dot,
+  fill,
+  flick,
+  line,
+  outlined,
+  oval,
+  reach,
+  straight,
+  trace,
+  TURN,
+} from './sketching';
 import type { Piece, Template, TemplateFrame } from './Template';
 
 const FRAMES = 8;
@@ -29,7 +42,10 @@ function frame(index: number): TemplateFrame {
       fill(oval(at(MIDDLE, GROUND + 4), 240, 34), '#BBF7D0'),
       ...[-1, 1].flatMap((side) => leg(hip, side)),
       line(bend(hip, at((hip.x + neck.x) / 2 + 8, (hip.y + neck.y) / 2), neck), LIMB),
-      line([...straight(shoulder, restingElbow), ...straight(restingElbow, at(hip.x - 8, 665))], LIMB),
+      line(
+        [...straight(shoulder, restingElbow), ...straight(restingElbow, at(hip.x - 8, 665))],
+        LIMB,
+      ),
       line([...straight(shoulder, elbow), ...straight(elbow, wrist)], LIMB),
       ...hand(wrist, fingers),
       ...head(reach(neck, tilt, HEAD), tilt),
@@ -55,7 +71,10 @@ function hand(wrist: Point, angle: number): Piece[] {
 function head(center: Point, tilt: number): Piece[] {
   const onFace = (angle: number, distance: number): Point => reach(center, tilt + angle, distance);
   const hair = [-16, 0, 16].map((angle) =>
-    flick(bend(onFace(angle, HEAD), onFace(angle * 1.1, HEAD + 26), onFace(angle * 1.2 - 6, HEAD + 48)), 13),
+    flick(
+      bend(onFace(angle, HEAD), onFace(angle * 1.1, HEAD + 26), onFace(angle * 1.2 - 6, HEAD + 48)),
+      13,
+    ),
   );
   return [
     ...outlined(oval(center, HEAD, HEAD), SKIN, LIMB - 2),
@@ -71,7 +90,11 @@ function head(center: Point, tilt: number): Piece[] {
 /** Arcs behind the hand, where it moves fastest. */
 function trails(elbow: Point, forearm: number, behind: number): Piece[] {
   return [205, 245].map((radius) =>
-    flick(trace((t) => reach(elbow, forearm + behind * (22 + 15 * t), radius)), 9, '#60A5FA'),
+    flick(
+      trace((t) => reach(elbow, forearm + behind * (22 + 15 * t), radius)),
+      9,
+      '#60A5FA',
+    ),
   );
 }
 

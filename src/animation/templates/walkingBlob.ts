@@ -1,5 +1,19 @@
 import type { Point } from '../../types/geometry';
-import { at, bend, dot, fill, flick, INK, line, outlined, oval, reach, straight, trace, TURN } from './sketching';
+import {
+  at,
+  bend,
+  dot,
+  fill,
+  flick,
+  INK,
+  line,
+  outlined,
+  oval,
+  reach,
+  straight,
+  trace,
+  TURN,
+} from './sketching';
 import type { Piece, Template, TemplateFrame } from './Template';
 
 const MIDDLE = 540;
@@ -64,7 +78,10 @@ function ground(index: number): Piece[] {
     [
       { x: 130, y: 48, length: 70 },
       { x: 330, y: 92, length: 36 },
-    ].map(({ x, y, length }) => ({ start: at(x + repeat * gap - index * PACE, GROUND + y), length })),
+    ].map(({ x, y, length }) => ({
+      start: at(x + repeat * gap - index * PACE, GROUND + y),
+      length,
+    })),
   );
   return [
     line(straight(at(0, GROUND), at(MIDDLE * 2, GROUND))),
@@ -98,7 +115,10 @@ function sprout(root: Point, lean: number): Piece[] {
   const leafTip = reach(stemTip, lean * 1.6, 105);
   const edge = (side: number): Point => reach(stemTip, lean * 1.6 + side * 32, 56);
   const leaf = [...bend(stemTip, edge(-1), leafTip), ...bend(leafTip, edge(1), stemTip)];
-  return [flick(bend(root, reach(root, lean * 0.6, 36), stemTip)), ...outlined(leaf, '#22C55E', 10)];
+  return [
+    flick(bend(root, reach(root, lean * 0.6, 36), stemTip)),
+    ...outlined(leaf, '#22C55E', 10),
+  ];
 }
 
 export const walkingBlob: Template = {

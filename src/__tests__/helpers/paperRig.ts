@@ -1,0 +1,111 @@
+import { Skia } from '@shopify/react-native-skia';
+import { newDrawing } from '../../animation/frames';
+import { fittedViewport, placePaper } from '../../drawing/input/viewport';
+import { MaskLibrary } from '../../drawing/render/MaskLibrary';
+import { makeSurface, readRgba } from '../../drawing/render/pixels';
+import { PLANES } from '../../drawing/stage/Planes';
+import { Stage } from '../../drawing/stage/Stage';
+import { snapToPixels, stageViews } from '../../drawing/stage/views';
+import { PaperController } from '../../store/paper/PaperController';
+import { drawingLoaded, projectOpened } from '../../store/projectSlice';
+import { createAppStore } from '../../store/store';
+import { toolsChanged } from '../../store/toolsSlice';
+
+/** The editor without React: the real store, controller and stage, drawing on a CPU surface. */
+export function paperRig({
+  paper = { width: 1080, height: 1080 },
+  area = { width: 556, height: 556 },
+  density = 1,
+  arts = [undefined],
+  options = {},
+  masks = new MaskLibrary(),
+} = {}) {
+  const store = createAppStore();
+  const drawings = arts.map((art) => newDrawing('rig', art));
+  const frameIds = drawings.map(({ id }) => id);
+  const onion = { onionPrev: 1, onionNext: 1, onionLoop: false };
+  const project = { ...paper, ...onion, bgColor: '#FFFFFF', frameOrder: frameIds, frameTiming: {} };
+  store.dispatch(projectOpened({ ...project, ...options }));
+  drawings.forEach((drawing) => store.dispatch(drawingLoaded(drawing)));
+
+  const pictures = {};
+  const shown = [];
+  const stage = new Stage(paper, masks, (plane, picture) => {
+    pictures[plane]?.dispose();
+    pictures[plane] = picture;
+    shown.push(plane);
+  });
+  const controller = new PaperController(store, stage, { keepLoaded() {}, setPenDown() {} });
+  const fitScale = placePaper(fittedViewport(paper), area, paper).scale;
+  let screen;
+  let time = 0;
+  const sample = ([x, y, pressure = 0.5]) => ({ x, y, pressure, time: (time += 8) });
+
+  const rig = {
+    store,
+    stage,
+    masks,
+    frameIds,
+    /** The planes that were handed a new picture, in order. */
+    shown,
+    art(index = frameIds.indexOf(store.getState().project.currentFrameId)) {
+      return store.getState().project.drawings[frameIds[index]];
+    },
+    view: () => stageViews(paper, screen).visible,
+    look(viewport) {
+      const placement = snapToPixels(placePaper(viewport, area, paper), density);
+      screen = { area, density, fitScale, placement };
+      stage.setScreen(screen);
+    },
+    choose: (tools) => store.dispatch(toolsChanged(tools)),
+    down(point) {
+      const screenScale = screen.placement.scale;
+      controller.handle({ type: 'start', sample: sample(point), device: 'pen', screenScale });
+    },
+    move: (point) => controller.handle({ type: 'move', sample: sample(point) }),
+    up: (point) => controller.handle({ type: 'end', sample: sample(point) }),
+    discard: () => controller.handle({ type: 'discard' }),
+    touch(points) {
+      rig.down(points[0]);
+      points.slice(1).forEach(rig.move);
+      rig.up(points[points.length - 1]);
+    },
+    async settled() {
+      while (stage.busy) await new Promise((resume) => setTimeout(resume, 0));
+    },
+    /** Draws the planes as their views would, each on its own and then one over another. */
+    paint(canvas, planes = PLANES) {
+      const { scale, x, y } = rig.view();
+      for (const plane of planes) {
+        canvas.saveLayer();
+        canvas.translate(-x, -y);
+        canvas.scale(scale, scale);
+        if (pictures[plane]) canvas.drawPicture(pictures[plane]);
+        canvas.restore();
+      }
+    },
+    /** The visible paper, white, as RGBA bytes. */
+    pixels(planes = PLANES) {
+      const surface = makeSurface(rig.view());
+      surface.getCanvas().clear(Skia.Color('white'));
+      rig.paint(surface.getCanvas(), planes);
+      const image = surface.makeImageSnapshot();
+      const pixels = readRgba(image);
+      image.dispose();
+      surface.dispose();
+      return pixels;
+    },
+    colorAt(paperX, paperY) {
+      const { scale, x, y, width } = rig.view();
+      const at = (Math.floor(paperY * scale - y) * width + Math.floor(paperX * scale - x)) * 4;
+      return [...rig.pixels().subarray(at, at + 3)];
+    },
+    dispose() {
+      controller.dispose();
+      stage.dispose();
+      Object.values(pictures).forEach((picture) => picture.dispose());
+    },
+  };
+  rig.look(fittedViewport(paper));
+  return rig;
+}

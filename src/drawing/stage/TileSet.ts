@@ -1,0 +1,99 @@
+import { BlendMode, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia';
+import type { Box, RasterView } from '../../types/geometry';
+import { cellBox } from './cells';
+import type { Cell } from './cells';
+
+/** Counts the bytes of all the tiles that were made with it and are still alive. */
+export interface TileMeter {
+  bytes: number;
+}
+
+interface Tile {
+  image: SkImage;
+  box: Box;
+  owners: number;
+}
+
+const bytesOf = ({ width, height }: Box): number => width * height * 4;
+
+/**
+ * A sparse picture of a view. Copies share their unchanged tiles, so keeping an earlier state
+ * costs only what changed since, and the GPU uploads only that.
+ */
+export class TileSet {
+  private readonly tiles = new Map<Cell, Tile>();
+
+  constructor(
+    readonly view: RasterView,
+    private readonly meter: TileMeter,
+  ) {}
+
+  cells(): Cell[] {
+    return [...this.tiles.keys()];
+  }
+
+  has(cell: Cell): boolean {
+    return this.tiles.has(cell);
+  }
+
+  copy(): TileSet {
+    const copy = new TileSet(this.view, this.meter);
+    this.tiles.forEach((tile, cell) => {
+      tile.owners++;
+      copy.tiles.set(cell, tile);
+    });
+    return copy;
+  }
+
+  /** Takes a cell's pixels from a surface. */
+  capture(cell: Cell, surface: SkSurface): void {
+    this.release(cell);
+    const box = cellBox(cell, this.view);
+    const image = surface.makeImageSnapshot(box);
+    this.tiles.set(cell, { image, box, owners: 1 });
+    this.meter.bytes += bytesOf(box);
+  }
+
+  /** Makes a cell of a surface equal to this set's. */
+  restore(cell: Cell, canvas: SkCanvas): void {
+    const tile = this.tiles.get(cell);
+    const paint = Skia.Paint();
+    paint.setAntiAlias(false);
+    paint.setBlendMode(tile ? BlendMode.Src : BlendMode.Clear);
+    if (tile) canvas.drawImage(tile.image, tile.box.x, tile.box.y, paint);
+    else canvas.drawRect(cellBox(cell, this.view), paint);
+    paint.dispose();
+  }
+
+  /** Draws in paper coordinates. `style` may set a blend or a tint. */
+  draw(canvas: SkCanvas, style?: (paint: SkPaint) => void, cells: Cell[] = this.cells()): void {
+    const paint = Skia.Paint();
+    // Antialiased edges would leave hairlines between tiles.
+    paint.setAntiAlias(false);
+    style?.(paint);
+    canvas.save();
+    canvas.scale(1 / this.view.scale, 1 / this.view.scale);
+    canvas.translate(this.view.x, this.view.y);
+    for (const cell of cells) {
+      const tile = this.tiles.get(cell);
+      if (!tile) continue;
+      const { image, box } = tile;
+      canvas.drawImageOptions(image, box.x, box.y, FilterMode.Linear, MipmapMode.None, paint);
+    }
+    canvas.restore();
+    paint.dispose();
+  }
+
+  dispose(): void {
+    this.cells().forEach((cell) => this.release(cell));
+  }
+
+  private release(cell: Cell): void {
+    const tile = this.tiles.get(cell);
+    this.tiles.delete(cell);
+    if (!tile || --tile.owners > 0) return;
+    tile.image.dispose();
+    this.meter.bytes -= bytesOf(tile.box);
+  }
+}

@@ -1,0 +1,77 @@
+import { paperColors } from '../../config/paperColors';
+import type { FrameDrawing } from '../../types/frame';
+import type { RasterView } from '../../types/geometry';
+import type { LayerSource, Tint } from './LayerPicture';
+import type { LayerRaster, LayerState } from './LayerRaster';
+import type { RasterCache } from './RasterCache';
+import type { ShownLayer, StageSkin } from './scene';
+import { sameView } from './views';
+import type { StageViews } from './views';
+
+const SKIN_OPACITY: Record<ShownLayer, number[]> = {
+  lines: [0.45, 0.26, 0.14],
+  fills: [0.07, 0.035, 0.02],
+};
+
+export interface SourceViews extends StageViews {
+  /** The view before the last pinch, which stands in until the new one is painted. */
+  previous: RasterView | null;
+}
+
+export interface FoundLayer extends LayerSource {
+  /** The state that covers the middle of the screen. */
+  front: LayerState | undefined;
+  /** False while there is only the beginning of a first redraw to show. */
+  finished: boolean;
+  upToDate: boolean;
+}
+
+/** The best pictures of a layer that the cache holds now. */
+export function findLayer(
+  cache: RasterCache,
+  drawing: FrameDrawing,
+  layer: ShownLayer,
+  { visible, previous, fit, farSkin }: SourceViews,
+): FoundLayer {
+  const firstFinished = (views: (RasterView | null)[]): LayerRaster | undefined =>
+    views
+      .map((view) => (view ? cache.find({ drawing, view, layer }) : undefined))
+      .find((raster) => raster?.finished);
+
+  const whole = firstFinished([fit, farSkin]);
+  const zoomed = sameView(visible, fit) ? undefined : firstFinished([visible, previous]);
+  const sharp = whole?.upToDate && !zoomed?.upToDate ? undefined : zoomed;
+  const front = sharp ?? whole;
+  if (!front) {
+    const begun = cache.find({ drawing, view: visible, layer })?.nearest;
+    return { whole: begun?.tiles, front: begun, finished: false, upToDate: false };
+  }
+  return {
+    sharp: sharp?.finished?.tiles,
+    whole: whole?.finished?.tiles,
+    front: front.finished ?? undefined,
+    finished: true,
+    upToDate: front.upToDate,
+  };
+}
+
+function skinTint({ offset }: StageSkin, layer: ShownLayer): Tint {
+  return {
+    color: offset < 0 ? paperColors.onionPrevious : paperColors.onionNext,
+    opacity: SKIN_OPACITY[layer][Math.abs(offset) - 1],
+  };
+}
+
+/** Bottom first: every skin's fills, then their lines, the nearest on top. */
+export function skinSources(
+  cache: RasterCache,
+  skins: StageSkin[],
+  views: SourceViews,
+): LayerSource[] {
+  return (['fills', 'lines'] as const).flatMap((layer) =>
+    [...skins].reverse().flatMap((skin) => {
+      const { sharp, whole, finished } = findLayer(cache, skin.drawing, layer, views);
+      return finished ? [{ sharp, whole, tint: skinTint(skin, layer) }] : [];
+    }),
+  );
+}
