@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { AppProviders } from './src/AppProviders';
 import { RootStack } from './src/RootStack';
 import { loadInterfaceFonts } from './src/services/fonts';
+import { loadPaperFont } from './src/services/paperFont';
+import { loadCachedEntitlement, watchEntitlement } from './src/store/entitlementSync';
 import { createAppStore } from './src/store/store';
 
 export function App(): ReactElement | null {
@@ -12,8 +14,10 @@ export function App(): ReactElement | null {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     // A font that fails to load must not keep anyone from their drawings.
-    void Promise.allSettled([loadInterfaceFonts()]).then(() => setReady(true));
-  }, []);
+    const loads = [loadInterfaceFonts(), loadPaperFont(), loadCachedEntitlement(store)];
+    void Promise.allSettled(loads).then(() => setReady(true));
+  }, [store]);
+  useEffect(() => (ready ? watchEntitlement(store) : undefined), [ready, store]);
 
   if (!ready) return null;
   return (

@@ -43,6 +43,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The rule takes a gesture's callbacks for code that runs while rendering.
+    files: ['src/hooks/useHandGesture.ts', 'src/hooks/useFrameStrip.ts'],
+    rules: { 'react-hooks/refs': 'off' },
+  },
+  {
     files: ['*.js', 'scripts/**', 'bench/**', 'e2e/**', 'plugins/**', 'src/__tests__/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

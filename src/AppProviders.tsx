@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { CrashGuard } from './components/CrashGuard';
 import { DialogHost } from './components/DialogHost';
+import { StorageProvider } from './context/ProjectSessionContext';
 import type { AppStore } from './store/store';
 
 interface AppProvidersProps {
@@ -17,9 +18,11 @@ export function AppProviders({ store, children }: AppProvidersProps): ReactEleme
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          <DialogHost>
-            <CrashGuard>{children}</CrashGuard>
-          </DialogHost>
+          <StorageProvider>
+            <DialogHost>
+              <CrashGuard>{children}</CrashGuard>
+            </DialogHost>
+          </StorageProvider>
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { EditorScreen } from './screens/EditorScreen';
+import { GalleryScreen } from './screens/GalleryScreen';
+import { PreviewScreen } from './screens/PreviewScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+import { UpgradeScreen } from './screens/UpgradeScreen';
 import type { RouteParams } from './types/navigation';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -11,7 +15,11 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Gallery" component={GalleryScreen} />
       <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+      <Stack.Screen name="Preview" component={PreviewScreen} options={NO_SWIPE_BACK} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Upgrade" component={UpgradeScreen} />
     </Stack.Navigator>
   );
 }

@@ -16,19 +16,27 @@ interface SheetProps {
   testID: string;
   /** Must unmount the sheet. */
   onClose: () => void;
+  /** Keeps to half the screen and has no scrim, so that the paper can be seen and drawn on. */
+  besidePaper?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content. Mount it to open it, in a ScreenFrame's `overlay`. */
-export function Sheet({ title, testID, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, testID, onClose, besidePaper, children }: SheetProps): ReactElement {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
-  const margin = Math.max(0, (window.width - sizes.sheet) / 2);
+  const sideways = window.width > window.height;
+  const width = besidePaper && sideways ? Math.min(sizes.dialog, window.width * 0.56) : sizes.sheet;
+  const spare = Math.max(0, window.width - width);
+  const marginStart = besidePaper && sideways ? insets.left : spare / 2;
+  const tallest = besidePaper && !sideways ? window.height * 0.52 : undefined;
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
-      <Pressable aria-hidden focusable={false} style={styles.scrim} onPress={onClose} />
+    <View aria-modal={!besidePaper} style={styles.layer}>
+      {!besidePaper && (
+        <Pressable aria-hidden focusable={false} style={styles.scrim} onPress={onClose} />
+      )}
       <BottomSheet
         accessible={false}
         animationConfigs={SLIDE}
@@ -37,25 +45,30 @@ export function Sheet({ title, testID, onClose, children }: SheetProps): ReactEl
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         onClose={onClose}
-        containerStyle={{ marginHorizontal: margin }}
+        maxDynamicContentSize={tallest}
+        containerStyle={{ marginStart, marginEnd: spare - marginStart }}
         backgroundStyle={styles.sheet}
         handleIndicatorStyle={styles.grip}
       >
         <BottomSheetScrollView
           testID={testID}
+          stickyHeaderIndices={[0]}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >
-          <View style={styles.header}>
-            <UiText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </UiText>
-            <IconButton
-              icon="close"
-              label={strings.common.close}
-              testID={`${testID}-close`}
-              onPress={onClose}
-            />
+          {/* A phone moves a sticky header's own style to its wrapper, so the row is inside. */}
+          <View>
+            <View style={styles.header}>
+              <UiText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </UiText>
+              <IconButton
+                icon="close"
+                label={strings.common.close}
+                testID={`${testID}-close`}
+                onPress={onClose}
+              />
+            </View>
           </View>
           {children}
         </BottomSheetScrollView>
@@ -65,10 +78,11 @@ export function Sheet({ title, testID, onClose, children }: SheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: { borderRadius: radii.sheet, backgroundColor: colors.card, ...shadows.raised },
   grip: { backgroundColor: colors.outline },
   content: { gap: space.md, paddingHorizontal: space.lg },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
   title: { flex: 1 },
 });

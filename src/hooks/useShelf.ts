@@ -21,11 +21,17 @@ export function useShelf(): Shelf {
   const editing = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Editor'));
   const saveFailed = useAppSelector((state) => state.project.saveFailed);
 
-  const refresh = useCallback(async () => {
-    const found = await workspace.list().catch(() => null);
-    setFailed(!found);
-    if (found) setEntries(found);
-  }, [workspace]);
+  const refresh = useCallback(
+    () =>
+      workspace.list().then(
+        (found) => {
+          setFailed(false);
+          setEntries(found);
+        },
+        () => setFailed(true),
+      ),
+    [workspace],
+  );
 
   useEffect(() => {
     if (editing) return () => workspace.leave();

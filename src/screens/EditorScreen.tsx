@@ -1,13 +1,60 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DrawingArea } from '../components/editor/canvas/DrawingArea';
+import { EditorSheets } from '../components/editor/EditorSheets';
+import type { EditorPanel } from '../components/editor/EditorSheets';
+import { ToolBar } from '../components/editor/ToolBar';
+import { ToolOptions } from '../components/editor/ToolOptions';
+import { TopBar } from '../components/editor/TopBar';
+import { SaveProblemBanner } from '../components/SaveProblemBanner';
 import { ScreenFrame } from '../components/ScreenFrame';
-import { ScreenHeader } from '../components/ScreenHeader';
-import { useAppSelector } from '../hooks/useAppStore';
+import { Timeline } from '../components/timeline/Timeline';
+import { space } from '../config/theme';
+import { useEditorLayout } from '../hooks/useEditorLayout';
 
 export function EditorScreen(): ReactElement {
-  const name = useAppSelector((state) => state.project.project?.name ?? '');
+  const { rail, wide, leftHanded } = useEditorLayout();
+  const [panel, setPanel] = useState<EditorPanel | null>(null);
+  const tools = <ToolBar onOpen={setPanel} />;
+  const options = <ToolOptions onOpen={setPanel} />;
+  const across = leftHanded ? styles.rowMirrored : styles.row;
+
   return (
-    <ScreenFrame testID="editor">
-      <ScreenHeader title={name} backTestID="editor-back" />
+    <ScreenFrame
+      testID="editor"
+      ground="card"
+      header={<TopBar onOpen={setPanel}>{rail && options}</TopBar>}
+      overlay={<EditorSheets panel={panel} onClose={() => setPanel(null)} />}
+    >
+      <View style={[styles.fill, across]}>
+        {rail && tools}
+        <View style={styles.fill}>
+          <DrawingArea />
+          <View style={styles.banners}>
+            <SaveProblemBanner />
+          </View>
+        </View>
+      </View>
+      {!rail && (
+        <View style={[styles.toolBars, wide && across]}>
+          {tools}
+          {options}
+        </View>
+      )}
+      <Timeline onHold={() => setPanel('hold')} />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  rowMirrored: { flexDirection: 'row-reverse' },
+  toolBars: {
+    flexDirection: 'column-reverse',
+    paddingHorizontal: space.xs,
+    paddingBottom: space.xs,
+  },
+  banners: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
+});

@@ -199,7 +199,9 @@ test('a trace photo is copied with its project, and goes when it is replaced', a
   const usePhoto = async (imagePath) => {
     await app.session.writeAsset(imagePath, Uint8Array.of(1, 2, 3));
     const transform = { x: 540, y: 540, scale: 1, rotation: 0 };
-    app.store.dispatch(projectChanged({ trace: { projectId, imagePath, opacity: 0.4, transform } }));
+    app.store.dispatch(
+      projectChanged({ trace: { projectId, imagePath, opacity: 0.4, transform } }),
+    );
     await app.session.saveNow();
   };
   await usePhoto('trace/first.png');

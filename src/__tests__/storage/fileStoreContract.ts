@@ -64,7 +64,10 @@ export const FILE_STORE_CONTRACT = {
   'gives an address for a file, and the free space': {
     async observe(files) {
       await files.write('uri/photo.png', new Uint8Array(4));
-      return [/^(file|blob):/.test(await files.uri('uri/photo.png')), (await files.freeBytes()) > 0];
+      return [
+        /^(file|blob):/.test(await files.uri('uri/photo.png')),
+        (await files.freeBytes()) > 0,
+      ];
     },
     expected: [true, true],
   },

@@ -65,7 +65,9 @@ test('flipping through holds a few frames, each read once, and keeps those with 
     const { drawings } = app.state();
     expect(Object.keys(drawings).length).toBeLessThanOrEqual(3 + SPARE_FRAMES + 1);
     expect(drawings[frameIds[index + 1]]).toBeDefined();
-    const lost = Object.values(drawings).filter(({ fills }) => !app.session.masks.has(fills[0].maskPath));
+    const lost = Object.values(drawings).filter(
+      ({ fills }) => !app.session.masks.has(fills[0].maskPath),
+    );
     expect(lost).toEqual([]);
   }
   await flipTo(495);

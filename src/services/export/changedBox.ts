@@ -26,10 +26,10 @@ export function changedBox(before: Int32Array | null, after: Int32Array, size: S
   let right = last % width;
   for (let row = top * width; row <= bottom * width; row += width) {
     let at = row;
-    for (const end = row + left; at < end && before[at] === after[at]; ) at++;
+    for (const end = row + left; at < end && before[at] === after[at];) at++;
     left = at - row;
     at = row + width - 1;
-    for (const end = row + right; at > end && before[at] === after[at]; ) at--;
+    for (const end = row + right; at > end && before[at] === after[at];) at--;
     right = at - row;
   }
   return { x: left, y: top, width: right - left + 1, height: bottom - top + 1 };

@@ -33,7 +33,13 @@ export function wantedSide(paper: Size, { format, fullSize }: ExportOptions): nu
 }
 
 /** Gives the job as it ended: done, failed or cancelled. Only a job that is done leaves a file. */
-export function runExport({ source, options, isPro, signal, onChange }: ExportRequest): Promise<ExportJob> {
+export function runExport({
+  source,
+  options,
+  isPro,
+  signal,
+  onChange,
+}: ExportRequest): Promise<ExportJob> {
   const { format } = options;
   const wanted = {
     format,

@@ -3,12 +3,11 @@ import { playbackTicks } from '../../animation/playback';
 import type { Tick } from '../../animation/playback';
 import type { MaskLibrary } from '../../drawing/render/MaskLibrary';
 import { wholePaperView } from '../../drawing/render/pixels';
-import { renderFrame } from '../../drawing/render/renderFrame';
+import { renderTick } from '../../drawing/render/renderTick';
 import type { ExportJob } from '../../types/export';
 import type { FrameArt, FrameDrawing } from '../../types/frame';
 import type { RasterView, Size } from '../../types/geometry';
 import type { Project } from '../../types/project';
-import { runInSlices } from '../../utils/steps';
 import { makeReel, shotsOf } from './reel';
 import type { Reel } from './reel';
 import { withWatermark } from './watermark';
@@ -61,10 +60,9 @@ export function openFilm(
     return source.readDrawing(frameId);
   }
 
-  async function render({ frameId, variant }: Tick): Promise<SkImage> {
-    const drawing = await readArt(frameId);
-    const wiggle = variant === null ? undefined : { seed: drawing.wiggleSeed, variant };
-    const image = await runInSlices(renderFrame(drawing, { view, masks, background, wiggle }), signal);
+  async function render(tick: Tick): Promise<SkImage> {
+    const drawing = await readArt(tick.frameId);
+    const image = await renderTick(drawing, tick, { view, masks, background }, signal);
     return job.watermark ? consume(image, withWatermark) : image;
   }
 

@@ -50,7 +50,7 @@ function survey(samples: Uint8Array[], size: Size): { flats: number[]; blends: n
   const blends: number[] = [];
   for (const pixels of samples.map(packedPixels)) {
     for (let row = 0; row < width * height; row += width * ROW_STRIDE) {
-      for (let at = row, end = row + width; at < end; ) {
+      for (let at = row, end = row + width; at < end;) {
         const start = at;
         const pixel = pixels[at];
         while (at < end && pixels[at] === pixel) at++;

@@ -7,7 +7,11 @@ import type { Reel } from '../reel';
 import { bitRateFor } from './bitRate';
 
 /** Encodes RGBA frames as H.264 and gives the file's URI. Both sides of `size` must be even. */
-export async function encodeMp4(frames: Reel<Uint8Array>, fps: number, size: Size): Promise<string> {
+export async function encodeMp4(
+  frames: Reel<Uint8Array>,
+  fps: number,
+  size: Size,
+): Promise<string> {
   const writer = loadMp4Writer();
   if (!writer) throw new ExportRefusal(strings.export.mp4Unavailable);
   const uri = newOutputUri('.encoding.mp4');

@@ -11,7 +11,11 @@ const CODEC = 'avc1.420028';
 const MICROSECONDS = 1_000_000;
 const MAX_QUEUED_FRAMES = 2;
 
-export async function encodeMp4(frames: Reel<Uint8Array>, fps: number, size: Size): Promise<string> {
+export async function encodeMp4(
+  frames: Reel<Uint8Array>,
+  fps: number,
+  size: Size,
+): Promise<string> {
   const config = { codec: CODEC, ...size, framerate: fps, bitrate: bitRateFor(size, fps) };
   if (!('VideoEncoder' in window) || !(await VideoEncoder.isConfigSupported(config)).supported) {
     throw new ExportRefusal(strings.export.mp4Unavailable);

@@ -11,13 +11,19 @@ const JPEG_QUALITY = 85;
 /** Gives the file's URI. */
 export async function encodePdf(film: Film): Promise<string> {
   const pages = Math.ceil(film.tickCount / CARDS_PER_PAGE);
-  if (pages > MAX_PDF_PAGES) throw new ExportRefusal(strings.export.tooManyPages(pages, MAX_PDF_PAGES));
+  if (pages > MAX_PDF_PAGES)
+    throw new ExportRefusal(strings.export.tooManyPages(pages, MAX_PDF_PAGES));
 
   const cards: string[] = [];
   await film
     // iOS prints only images that are in the HTML itself.
-    .reel((image) => `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`)
+    .reel(
+      (image) => `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`,
+    )
     .play((url, { ticks }) => void cards.push(...Array<string>(ticks).fill(url)));
   const sheet = sheetFor(Intl.DateTimeFormat().resolvedOptions().locale);
-  return printHtml(flipbookHtml({ title: film.title, cards, pictureSize: film.size, sheet }), sheet);
+  return printHtml(
+    flipbookHtml({ title: film.title, cards, pictureSize: film.size, sheet }),
+    sheet,
+  );
 }

@@ -10,7 +10,8 @@ const MIN_DIGITS = 4;
 
 /** A PNG for every tick, so that the files play at the project's speed with their holds. */
 export async function encodePngZip(film: Film, write: ByteSink): Promise<void> {
-  if (film.tickCount > MAX_ZIP_FILES) throw new ExportRefusal(strings.export.tooManyFiles(MAX_ZIP_FILES));
+  if (film.tickCount > MAX_ZIP_FILES)
+    throw new ExportRefusal(strings.export.tooManyFiles(MAX_ZIP_FILES));
   const digits = Math.max(MIN_DIGITS, String(film.tickCount).length);
   const parts: Uint8Array[] = [];
   const zip = new Zip((error, part) => {

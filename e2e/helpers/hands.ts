@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+
+/** [x, y] in paper pixels, with a pen's pressure and a recording's time if there are any. */
+export type Spot = [x: number, y: number, pressure?: number, time?: number];
+
+/** Real pen and finger events on the editor's paper, through the browser's own input path. */
+export async function handsOn(page: Page, paperWidth = 1080) {
+  const browser = await page.context().newCDPSession(page);
+  let box = { x: 0, y: 0, width: 1, height: 1 };
+
+  /** Measures the paper. Spots keep meaning these places until the next call. */
+  async function aim() {
+    box = (await page.getByTestId('editor-paper').boundingBox())!;
+    return box;
+  }
+  const onScreen = ([x, y]: Spot) => ({
+    x: box.x + (x * box.width) / paperWidth,
+    y: box.y + (y * box.width) / paperWidth,
+  });
+
+  const PEN_EVENTS = { down: 'mousePressed', move: 'mouseMoved', up: 'mouseReleased' } as const;
+  const pen = (phase: keyof typeof PEN_EVENTS, spot: Spot) =>
+    browser.send('Input.dispatchMouseEvent', {
+      ...onScreen(spot),
+      type: PEN_EVENTS[phase],
+      pointerType: 'pen',
+      button: 'left',
+      buttons: phase === 'up' ? 0 : 1,
+      clickCount: 1,
+      force: phase === 'up' ? 0 : Math.min(1, spot[2] ?? 0.5),
+    });
+
+  const TOUCH_EVENTS = {
+    down: 'touchStart',
+    move: 'touchMove',
+    up: 'touchEnd',
+    cancel: 'touchCancel',
+  } as const;
+  /** `spots` is every finger that is down; none for `up` and `cancel`. */
+  const fingers = (phase: keyof typeof TOUCH_EVENTS, ...spots: Spot[]) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type: TOUCH_EVENTS[phase],
+      touchPoints: spots.map((spot, id) => ({ ...onScreen(spot), id })),
+    });
+
+  async function draw(spots: Spot[], device: 'pen' | 'finger' = 'pen') {
+    await aim();
+    const send = device === 'pen' ? pen : fingers;
+    await send('down', spots[0]);
+    const began = Date.now() - (spots[0][3] ?? 0);
+    for (const spot of spots.slice(1)) {
+      const early = began + (spot[3] ?? 0) - Date.now();
+      if (early > 0) await page.waitForTimeout(early);
+      await send('move', spot);
+    }
+    await (device === 'pen' ? pen('up', spots[spots.length - 1]) : fingers('up'));
+  }
+
+  /** Two fingers either side of a spot, the second landing 60 ms after the first. */
+  async function pinch([x, y]: Spot, factor: number, steps = 6) {
+    await aim();
+    const reach = (20 * paperWidth) / box.width / Math.min(1, factor);
+    const pair = (spread: number): Spot[] => [
+      [x - reach * spread, y],
+      [x + reach * spread, y],
+    ];
+    await fingers('down', pair(1)[0]);
+    await page.waitForTimeout(60);
+    await fingers('down', ...pair(1));
+    for (let step = 1; step <= steps; step++) {
+      await fingers('move', ...pair(1 + ((factor - 1) * step) / steps));
+    }
+    await fingers('up');
+  }
+
+  return { aim, pen, fingers, draw, pinch, tap: (spot: Spot) => draw([spot]) };
+}
+
+export function lineOf([fromX, fromY]: Spot, [toX, toY]: Spot, pressure = 0.5, steps = 6): Spot[] {
+  return Array.from({ length: steps + 1 }, (_, step) => [
+    fromX + ((toX - fromX) * step) / steps,
+    fromY + ((toY - fromY) * step) / steps,
+    pressure,
+  ]);
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { strings } from '../../i18n';
+import { redone, undone } from '../../store/projectSlice';
+import type { FrameHistory } from '../../store/projectSlice';
+import type { RootState } from '../../store/store';
+import { IconButton } from '../IconButton';
+
+// An open text is no step yet, and would hide what an undo did.
+const hasSteps =
+  (side: keyof FrameHistory) =>
+  ({ project, tools }: RootState): boolean =>
+    !tools.textDraft && project.history[project.currentFrameId ?? '']?.[side].length > 0;
+
+export function HistoryButtons(): ReactElement {
+  const dispatch = useAppDispatch();
+  const canUndo = useAppSelector(hasSteps('past'));
+  const canRedo = useAppSelector(hasSteps('future'));
+  return (
+    <>
+      <IconButton
+        icon="arrow-undo-outline"
+        label={strings.editor.undo}
+        testID="editor-undo"
+        disabled={!canUndo}
+        onPress={() => dispatch(undone())}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        label={strings.editor.redo}
+        testID="editor-redo"
+        disabled={!canRedo}
+        onPress={() => dispatch(redone())}
+      />
+    </>
+  );
+}

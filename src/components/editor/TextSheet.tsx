@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FONT_SIZE_RANGE, MAX_TEXT_LENGTH } from '../../config/limits';
+import { space } from '../../config/theme';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useTextDraft } from '../../hooks/useTextDraft';
+import { strings } from '../../i18n';
+import { ActionButton } from '../ActionButton';
+import { Sheet } from '../Sheet';
+import { Slider } from '../Slider';
+import { TextField } from '../TextField';
+import { UiText } from '../UiText';
+
+const SLIDERS = [
+  { name: 'size', property: 'fontSize', range: FONT_SIZE_RANGE, step: 1, curve: 1.7 },
+  { name: 'rotation', property: 'rotation', range: { min: -180, max: 180 }, step: 5, curve: 1 },
+] as const;
+
+interface TextSheetProps {
+  frameId: string;
+}
+
+export function TextSheet({ frameId }: TextSheetProps): ReactElement | null {
+  const draft = useAppSelector(({ tools }) => tools.textDraft);
+  const { change, finish } = useTextDraft(frameId);
+  if (!draft) return null;
+  const words = strings.editor.text;
+  return (
+    <Sheet title={words.title} testID="text-panel" onClose={finish} besidePaper>
+      <TextField
+        label={words.field}
+        labelHidden
+        placeholder={words.field}
+        testID="text-input"
+        autoFocus={draft.text === ''}
+        maxLength={MAX_TEXT_LENGTH}
+        defaultValue={draft.text}
+        onChangeText={(text) => change({ text: text.normalize() })}
+        onSubmitEditing={finish}
+        returnKeyType="done"
+      />
+      <View style={styles.row}>
+        {SLIDERS.map(({ name, property, ...slider }) => (
+          <View key={name} style={styles.half}>
+            <UiText variant="smallStrong">{words[name]}</UiText>
+            <Slider
+              {...slider}
+              label={words[name]}
+              testID={`text-${name}`}
+              value={draft[property]}
+              onChange={(value) => change({ [property]: value })}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={styles.row}>
+        <ActionButton
+          kind="secondary"
+          compact
+          icon="trash-outline"
+          label={strings.common.delete}
+          testID="text-delete"
+          onPress={() => {
+            change({ text: '' });
+            finish();
+          }}
+          style={styles.half}
+        />
+        <ActionButton
+          compact
+          icon="checkmark"
+          label={words.done}
+          testID="text-done"
+          onPress={finish}
+          style={styles.half}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../../config/theme';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useEditorLayout } from '../../hooks/useEditorLayout';
+import { useProGate } from '../../hooks/useProGate';
+import { strings } from '../../i18n';
+import { IconButton } from '../IconButton';
+import { UiText } from '../UiText';
+import type { EditorPanel } from './EditorSheets';
+import { BrushOptions, SizeOptions, FillOptions, ShapeOptions } from './optionRows';
+
+interface ToolOptionsProps {
+  onOpen: (panel: EditorPanel) => void;
+}
+
+/** The settings of the tool in hand. Its size never changes, so the paper never moves. */
+export function ToolOptions({ onOpen }: ToolOptionsProps): ReactElement {
+  const tool = useAppSelector(({ tools }) => (tools.pickingColor ? 'eyedropper' : tools.tool));
+  const { wide } = useEditorLayout();
+  const { isPro, allow } = useProGate();
+  return (
+    <View style={[styles.row, wide && styles.beside]}>
+      <View style={styles.options}>
+        {tool === 'brush' && <BrushOptions onOpen={() => onOpen('brush')} />}
+        {tool === 'eraser' && <SizeOptions />}
+        {tool === 'fill' && <FillOptions />}
+        {tool === 'shapes' && <ShapeOptions />}
+        {(tool === 'removeFill' || tool === 'text' || tool === 'eyedropper') && (
+          <UiText variant="small" color="textSecondary" fixed>
+            {strings.editor.hints[tool]}
+          </UiText>
+        )}
+      </View>
+      <IconButton
+        icon="image-outline"
+        label={strings.editor.trace}
+        testID="editor-trace"
+        locked={!isPro}
+        onPress={() => allow('tracePhoto') && onOpen('trace')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: sizes.target, flexDirection: 'row', marginVertical: space.xxs },
+  beside: { flexBasis: sizes.dialog, flexShrink: 1, marginVertical: 0 },
+  options: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
+});

@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PALETTES } from '../../../config/palettes';
+import { space } from '../../../config/theme';
+import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
+import { strings } from '../../../i18n';
+import { colorUsed } from '../../../store/settingsSlice';
+import { toolsChanged } from '../../../store/toolsSlice';
+import { readHexColor } from '../../../utils/typedValues';
+import { IconButton } from '../../IconButton';
+import { Sheet } from '../../Sheet';
+import { BrushChoice } from './BrushChoice';
+import { CommitField } from './CommitField';
+import { HsvPicker } from './HsvPicker';
+import { SizeRow } from './SizeRow';
+import { SwatchGroup } from './SwatchGroup';
+
+interface BrushPanelProps {
+  onClose: () => void;
+}
+
+const [FIRST_PALETTE, ...MORE_PALETTES] = PALETTES;
+
+export function BrushPanel({ onClose }: BrushPanelProps): ReactElement {
+  const store = useAppStore();
+  const color = useAppSelector(({ tools }) => tools.color);
+  const recentColors = useAppSelector(({ settings }) => settings.recentColors);
+  const choose = (chosen: string): void => void store.dispatch(toolsChanged({ color: chosen }));
+
+  // Only the colour that the panel is left with counts as recent, not each one tried on the way.
+  useEffect(() => {
+    const opening = store.getState().tools.color;
+    return () => {
+      const closing = store.getState().tools.color;
+      if (closing !== opening) store.dispatch(colorUsed(closing));
+    };
+  }, [store]);
+
+  const swatches = { chosen: color, onChoose: choose };
+  return (
+    <Sheet title={strings.brushPanel.title} testID="brush-panel" onClose={onClose} besidePaper>
+      <BrushChoice />
+      <SizeRow />
+      <SwatchGroup {...swatches} id={FIRST_PALETTE.id} colors={FIRST_PALETTE.colors} />
+      {recentColors.length > 0 && (
+        <SwatchGroup
+          {...swatches}
+          id="recent"
+          name={strings.brushPanel.recent}
+          colors={recentColors}
+        />
+      )}
+      <HsvPicker color={color} onChange={choose} />
+      <View style={styles.row}>
+        <CommitField
+          label={strings.brushPanel.hex}
+          testID="brush-hex-input"
+          shown={color}
+          read={readHexColor}
+          problem={strings.brushPanel.notAColor}
+          onCommit={choose}
+          autoCapitalize="characters"
+        />
+        <IconButton
+          icon="eyedrop-outline"
+          label={strings.brushPanel.eyedropper}
+          testID="brush-eyedropper"
+          onPress={() => {
+            store.dispatch(toolsChanged({ pickingColor: true }));
+            onClose();
+          }}
+        />
+      </View>
+      {MORE_PALETTES.map(({ id, name, colors }) => (
+        <SwatchGroup {...swatches} key={id} id={id} name={name} colors={colors} />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { sizes, space } from '../../config/theme';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useBrushSize } from '../../hooks/useBrushSize';
+import { strings } from '../../i18n';
+import { toolsChanged } from '../../store/toolsSlice';
+import { SHAPE_KINDS } from '../../types/frame';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { SwitchRow } from '../SwitchRow';
+import { Tappable } from '../Tappable';
+import { UiText } from '../UiText';
+import { SizeSlider } from './SizeSlider';
+
+interface BrushOptionsProps {
+  onOpen: () => void;
+}
+
+export function BrushOptions({ onOpen }: BrushOptionsProps): ReactElement {
+  const name = strings.brushPanel.styles[useAppSelector(({ tools }) => tools.brushStyle)];
+  return (
+    <>
+      <Tappable label={name} testID="editor-brush-style" onPress={onOpen} style={styles.style}>
+        <UiText variant="smallStrong" color="primary" fixed>
+          {name}
+        </UiText>
+        <Icon name="chevron-down" size={sizes.iconTiny} color="primary" />
+      </Tappable>
+      <SizeOptions />
+    </>
+  );
+}
+
+export function SizeOptions(): ReactElement {
+  const { size } = useBrushSize();
+  return (
+    <>
+      <SizeSlider testID="editor-size" />
+      <UiText aria-hidden variant="small" color="textSecondary" centered fixed style={styles.size}>
+        {size}
+      </UiText>
+    </>
+  );
+}
+
+export function FillOptions(): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <SwitchRow
+      compact
+      label={strings.editor.closeGaps}
+      testID="editor-close-gaps"
+      value={useAppSelector(({ tools }) => tools.closeGaps)}
+      onChange={(closeGaps) => dispatch(toolsChanged({ closeGaps }))}
+    />
+  );
+}
+
+export function ShapeOptions(): ReactElement {
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector(({ tools }) => tools.shape);
+  return (
+    <>
+      {SHAPE_KINDS.map((shape) => (
+        <IconButton
+          key={shape}
+          icon={`shape-${shape}`}
+          label={strings.editor.shapes[shape]}
+          testID={`editor-shape-${shape}`}
+          selected={shape === chosen}
+          onPress={() => dispatch(toolsChanged({ shape }))}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  style: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.sm,
+  },
+  size: { width: space.xxxl + space.xs },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FPS_RANGE } from '../../config/limits';
+import { colors, sizes, space } from '../../config/theme';
+import type { PreviewControls } from '../../hooks/usePreviewControls';
+import { strings } from '../../i18n';
+import { PLAY_MODES } from '../../types/project';
+import type { PlayMode } from '../../types/project';
+import { IconButton } from '../IconButton';
+import { SegmentedChoice } from '../SegmentedChoice';
+import { Slider } from '../Slider';
+import { UiText } from '../UiText';
+
+const ICONS = {
+  forward: 'arrow-forward',
+  reverse: 'arrow-back',
+  pingpong: 'swap-horizontal',
+} as const;
+const MODES = PLAY_MODES.map((value) => ({
+  value,
+  label: strings.preview.modes[value],
+  icon: ICONS[value],
+  testID: `preview-${value}`,
+}));
+
+interface PlaybackBarProps {
+  playMode: PlayMode;
+  controls: PreviewControls;
+}
+
+export function PlaybackBar({ playMode, controls }: PlaybackBarProps): ReactElement {
+  const { showing, togglePlaying, change } = controls;
+  const words = strings.preview;
+  return (
+    <View style={styles.bar}>
+      <View style={styles.half}>
+        <IconButton
+          icon={showing.playing ? 'pause' : 'play'}
+          label={showing.playing ? words.pause : words.play}
+          testID="preview-play"
+          prominent
+          onPress={togglePlaying}
+        />
+        <Slider
+          label={words.speed}
+          testID="preview-fps"
+          range={FPS_RANGE}
+          value={showing.fps}
+          onChange={(fps) => change({ fps })}
+          style={styles.grow}
+        />
+        <UiText variant="smallStrong" fixed testID="preview-fps-value" style={styles.fps}>
+          {words.fps(showing.fps)}
+        </UiText>
+      </View>
+      <View style={styles.half}>
+        <SegmentedChoice
+          label={words.direction}
+          segments={MODES}
+          value={playMode}
+          onChange={(chosen) => change({ playMode: chosen })}
+          style={styles.grow}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: colors.card,
+  },
+  half: {
+    flexGrow: 1,
+    flexBasis: 6 * sizes.target,
+    maxWidth: sizes.sheet,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  grow: { flex: 1 },
+  fps: { minWidth: sizes.header },
+});

@@ -1,0 +1,59 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../../config/theme';
+import { useProjector } from '../../hooks/useProjector';
+import { strings } from '../../i18n';
+import type { Showing } from '../../services/preview/Projector';
+import type { Size } from '../../types/geometry';
+import type { Project } from '../../types/project';
+import { Notice } from '../Notice';
+import { UiText } from '../UiText';
+
+/** Kept free under the paper, for the frame's number. */
+const CAPTION_ROOM = sizes.icon;
+
+interface ProjectedPaperProps {
+  project: Project;
+  area: Size;
+  showing: Showing;
+}
+
+export function ProjectedPaper({ project, area, showing }: ProjectedPaperProps): ReactElement {
+  const { width, height, frameOrder, bgColor } = project;
+  const fit = Math.min(area.width / width, (area.height - CAPTION_ROOM) / height);
+  const shownWidth = Math.max(1, Math.floor(width * fit));
+  const scale = shownWidth / width;
+  const size = { width: shownWidth, height: Math.round(height * scale) };
+  const { viewId, frameId, failed } = useProjector(project, scale, showing);
+  if (failed)
+    return <Notice icon="alert-circle" title={strings.preview.failed} testID="preview-failed" />;
+
+  return (
+    <View style={styles.centre}>
+      <View
+        accessible
+        role="img"
+        aria-label={strings.preview.picture}
+        testID="preview-paper"
+        style={{ backgroundColor: bgColor }}
+      >
+        <SkiaPictureView nativeID={`${viewId}`} style={size} />
+      </View>
+      <UiText variant="label" color="textSecondary" fixed testID="preview-position">
+        {frameId
+          ? strings.timeline.position(frameOrder.indexOf(frameId) + 1, frameOrder.length)
+          : ' '}
+      </UiText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+  },
+});

@@ -1,0 +1,17 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Tick } from '../../animation/playback';
+import type { FrameDrawing } from '../../types/frame';
+import { runInSlices } from '../../utils/steps';
+import { renderFrame } from './renderFrame';
+import type { RenderOptions } from './renderFrame';
+
+/** A tick's picture, the same for the preview and every export. */
+export function renderTick(
+  drawing: FrameDrawing,
+  { variant }: Tick,
+  options: Omit<RenderOptions, 'wiggle'>,
+  signal: AbortSignal,
+): Promise<SkImage> {
+  const wiggle = variant === null ? undefined : { seed: drawing.wiggleSeed, variant };
+  return runInSlices(renderFrame(drawing, { ...options, wiggle }), signal);
+}

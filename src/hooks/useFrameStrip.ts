@@ -1,0 +1,133 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { Ref } from 'react';
+import type { FlatList, FlatListProps, PointerEvent, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { tapFeedback } from '../services/haptics';
+import { holdTouchScroll } from '../services/touchScroll';
+import { frameMoved, frameSelected } from '../store/projectSlice';
+import { clamp } from '../utils/numbers';
+import { edgeScroll, offsetShowing, SLOT, slotAt } from '../utils/stripGeometry';
+import { useAppSelector, useAppStore } from './useAppStore';
+
+const LONG_PRESS_MS = 250;
+const SCROLL_TICK_MS = 16;
+const NO_FRAMES: string[] = [];
+
+export interface FrameDrag {
+  from: number;
+  to: number;
+}
+
+interface FrameStrip {
+  frameIds: string[];
+  drag: FrameDrag | null;
+  gesture: PanGesture;
+  viewProps: { ref: Ref<View>; onPointerMove(event: PointerEvent): void };
+  listRef: Ref<FlatList<string>>;
+  listProps: Pick<FlatListProps<string>, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
+}
+
+/** Keeps the current frame in view, and drags frames to new places. */
+export function useFrameStrip(): FrameStrip {
+  const store = useAppStore();
+  const frameIds = useAppSelector(({ project }) => project.project?.frameOrder ?? NO_FRAMES);
+  const current = useAppSelector(({ project }) => frameIds.indexOf(project.currentFrameId ?? ''));
+  const [drag, setDrag] = useState<FrameDrag | null>(null);
+  // A mouse cannot scroll by dragging, so it need not wait to pick a frame up.
+  const [mouse, setMouse] = useState(false);
+  const view = useRef<View>(null);
+  const list = useRef<FlatList<string>>(null);
+  const strip = useRef({ offset: 0, width: 0 });
+  const hand = useRef<(FrameDrag & { x: number }) | null>(null);
+  const downAt = useRef(0);
+  const count = frameIds.length;
+
+  const scrollTo = useCallback(
+    (wanted: number): void => {
+      const offset = clamp(wanted, 0, Math.max(0, count * SLOT - strip.current.width));
+      if (offset === strip.current.offset) return;
+      strip.current.offset = offset;
+      list.current?.scrollToOffset({ offset, animated: false });
+    },
+    [count],
+  );
+  const showCurrent = useCallback((): void => {
+    const { offset, width } = strip.current;
+    if (width > 0) scrollTo(offsetShowing(current, offset, width));
+  }, [current, scrollTo]);
+  useEffect(showCurrent, [showCurrent]);
+
+  const follow = useCallback(
+    (x: number): void => {
+      const held = hand.current;
+      if (!held) return;
+      const to = slotAt(strip.current.offset + x, count);
+      hand.current = { ...held, to, x };
+      if (to !== held.to) setDrag({ from: held.from, to });
+    },
+    [count],
+  );
+
+  const dragging = drag !== null;
+  useEffect(() => {
+    if (!dragging) return undefined;
+    const timer = setInterval(() => {
+      if (!hand.current) return;
+      scrollTo(strip.current.offset + edgeScroll(hand.current.x, strip.current.width));
+      follow(hand.current.x);
+    }, SCROLL_TICK_MS);
+    return () => clearInterval(timer);
+  }, [dragging, follow, scrollTo]);
+  useEffect(
+    () => (view.current ? holdTouchScroll(view.current, () => hand.current !== null) : undefined),
+    [],
+  );
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan().withTestId('timeline-drag').runOnJS(true);
+    return pan
+      .activateAfterLongPress(mouse ? 0 : LONG_PRESS_MS)
+      .onBegin(({ x }) => (downAt.current = x))
+      .onStart(({ x }) => {
+        const position = strip.current.offset + downAt.current;
+        if (position >= count * SLOT) return;
+        const from = slotAt(position, count);
+        hand.current = { from, to: from, x };
+        setDrag({ from, to: from });
+        tapFeedback();
+      })
+      .onUpdate(({ x }) => follow(x))
+      .onFinalize((_, dropped) => {
+        const held = hand.current;
+        hand.current = null;
+        setDrag(null);
+        if (!held || !dropped) return;
+        store.dispatch(frameSelected(frameIds[held.from]));
+        if (held.to !== held.from) store.dispatch(frameMoved({ from: held.from, to: held.to }));
+      });
+  }, [count, follow, frameIds, mouse, store]);
+
+  return {
+    frameIds,
+    drag,
+    gesture,
+    viewProps: {
+      ref: view,
+      onPointerMove: ({ nativeEvent }) => setMouse(nativeEvent.pointerType === 'mouse'),
+    },
+    listRef: list,
+    listProps: {
+      onScroll: ({ nativeEvent }) => (strip.current.offset = nativeEvent.contentOffset.x),
+      onLayout: ({ nativeEvent }) => {
+        strip.current.width = nativeEvent.layout.width;
+        showCurrent();
+      },
+      // A list cannot scroll to a frame until it has grown to hold it.
+      onContentSizeChange: () => {
+        if (!hand.current)
+          list.current?.scrollToOffset({ offset: strip.current.offset, animated: false });
+      },
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { useProjectSession } from '../context/ProjectSessionContext';
+import { wholePaperView } from '../drawing/render/pixels';
+import { renderTick } from '../drawing/render/renderTick';
+import { recordPicture } from '../drawing/stage/recordPicture';
+import { newViewId, placePicture, retirePicture } from '../services/pictureViews';
+import { Projector } from '../services/preview/Projector';
+import type { Showing } from '../services/preview/Projector';
+import type { Project } from '../types/project';
+
+interface Projection {
+  viewId: number;
+  /** The frame that is up. */
+  frameId: string | null;
+  failed: boolean;
+}
+
+/** Plays on a SkiaPictureView that shows the paper at `scale` points a pixel. */
+export function useProjector(project: Project, scale: number, showing: Showing): Projection {
+  const { width, height, bgColor } = project;
+  const { masks, readDrawing } = useProjectSession();
+  const [viewId] = useState(newViewId);
+  const [frameId, setFrameId] = useState<string | null>(null);
+  const [failed, setFailed] = useState(false);
+  const projector = useRef<Projector | null>(null);
+  const showingNow = useEffectEvent(() => showing);
+
+  useEffect(() => {
+    const view = wholePaperView({ width, height }, Math.min(1, scale * PixelRatio.get()));
+    const placement = { x: 0, y: 0, scale: scale / view.scale };
+    const running = new Projector(
+      {
+        render: async (tick, signal) =>
+          renderTick(
+            await readDrawing(tick.frameId),
+            tick,
+            { view, masks, background: bgColor },
+            signal,
+          ),
+        show(image, tick) {
+          const picture = recordPicture((canvas) =>
+            canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None),
+          );
+          placePicture(viewId, picture, placement, view);
+          picture.dispose();
+          setFrameId(tick.frameId);
+        },
+        fail: () => setFailed(true),
+      },
+      showingNow(),
+    );
+    projector.current = running;
+    let request = requestAnimationFrame(function onFrame() {
+      running.advance();
+      request = requestAnimationFrame(onFrame);
+    });
+    return () => {
+      cancelAnimationFrame(request);
+      running.dispose();
+    };
+  }, [bgColor, height, masks, readDrawing, scale, viewId, width]);
+
+  useEffect(() => projector.current?.set(showing), [showing]);
+  useEffect(() => () => retirePicture(viewId), [viewId]);
+  return { viewId, frameId, failed };
+}

@@ -1,0 +1,58 @@
+import { useCallback, useEffect } from 'react';
+import { AppState, Keyboard } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { withText } from '../animation/texts';
+import { noteColor } from '../store/paper/Touch';
+import { artEdited } from '../store/projectSlice';
+import { toolsChanged } from '../store/toolsSlice';
+import type { TextItem } from '../types/frame';
+import { useAppNavigation } from './useAppNavigation';
+import { useAppStore } from './useAppStore';
+
+interface TextDraftActions {
+  change(change: Partial<TextItem>): void;
+  /** Stores the draft as one undo step, and ends it. */
+  finish(): void;
+}
+
+/** The draft is also finished on leaving its frame, the screen or the app, so none is lost. */
+export function useTextDraft(frameId: string): TextDraftActions {
+  const store = useAppStore();
+  const navigation = useAppNavigation();
+
+  const finish = useCallback((): void => {
+    const { tools, project } = store.getState();
+    const draft = tools.textDraft;
+    const drawing = project.drawings[frameId];
+    if (!draft) return;
+    const stored = drawing?.texts.find(({ id }) => id === draft.id);
+    const changed = stored ? !shallowEqual(stored, draft) : draft.text.trim() !== '';
+    if (drawing && changed) {
+      store.dispatch(artEdited({ frameId, art: withText(drawing, draft) }));
+      noteColor(store, draft.color);
+    }
+    store.dispatch(toolsChanged({ textDraft: null }));
+    Keyboard.dismiss();
+  }, [frameId, store]);
+
+  useEffect(() => {
+    const app = AppState.addEventListener('change', (state) => state === 'background' && finish());
+    const stops = [
+      navigation.addListener('blur', finish),
+      navigation.addListener('beforeRemove', finish),
+    ];
+    return () => {
+      app.remove();
+      stops.forEach((stop) => stop());
+      finish();
+    };
+  }, [finish, navigation]);
+
+  return {
+    finish,
+    change(change) {
+      const { textDraft } = store.getState().tools;
+      if (textDraft) store.dispatch(toolsChanged({ textDraft: { ...textDraft, ...change } }));
+    },
+  };
+}

@@ -1,0 +1,19 @@
+export const timeline = {
+  frame: (number: number, hold: number): string =>
+    hold > 1 ? `Frame ${number}, held for ${hold}` : `Frame ${number}`,
+  position: (number: number, count: number): string => `${number}/${count}`,
+  previous: 'Previous frame',
+  next: 'Next frame',
+  add: 'Add a frame',
+  duplicate: 'Duplicate this frame',
+  delete: 'Delete this frame',
+  undoDelete: 'Undo',
+  undoDeleteLabel: 'Bring back the deleted frame',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  hold: 'Hold this frame',
+  holdHint: 'A frame that is held for ×2 shows twice as long.',
+  holdBadge: (hold: number): string => `×${hold}`,
+  wiggle: 'Wiggle',
+  wiggleHint: 'Press and hold to change every frame',
+};
