@@ -8,3 +8,17 @@ beforeEach(async () => {
   jest.requireActual('./phoneFiles').disk.reset();
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The real icon loads its font after mounting, which would update outside act().
+jest.mock('@expo/vector-icons/Ionicons', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').Text,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
