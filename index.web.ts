@@ -1,5 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
+import { premultiplySurfaces } from './src/services/premultiplySurfaces';
 
 // Skia's view labels its sRGB pixels as Display P3 without converting them, which would show the
 // paper more saturated than the swatches, thumbnails and exports.
@@ -10,5 +11,6 @@ Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace
 
 // Skia's modules need CanvasKit as they are imported, so the app is imported after it.
 LoadSkiaWeb({ locateFile: (file) => `/${file}` })
+  .then(() => premultiplySurfaces(globalThis.CanvasKit))
   .then(() => import('./App'))
   .then(({ App }) => registerRootComponent(App));

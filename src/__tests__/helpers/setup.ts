@@ -1,3 +1,8 @@
+import { premultiplySurfaces } from '../../services/premultiplySurfaces';
+
+premultiplySurfaces(globalThis.CanvasKit);
+globalThis.SkiaViewApi = { setJsiProperty: jest.fn() };
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,4 +1,3 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../config/theme';
@@ -8,6 +7,7 @@ import type { Showing } from '../../services/preview/Projector';
 import type { Size } from '../../types/geometry';
 import type { Project } from '../../types/project';
 import { Notice } from '../Notice';
+import { PictureView } from '../PictureView';
 import { UiText } from '../UiText';
 
 /** Kept free under the paper, for the frame's number. */
@@ -38,7 +38,7 @@ export function ProjectedPaper({ project, area, showing }: ProjectedPaperProps):
         testID="preview-paper"
         style={{ backgroundColor: bgColor }}
       >
-        <SkiaPictureView nativeID={`${viewId}`} style={size} />
+        <PictureView viewId={viewId} size={size} />
       </View>
       <UiText variant="label" color="textSecondary" fixed testID="preview-position">
         {frameId

@@ -6,8 +6,6 @@ import type { RasterView, Size } from '../../types/geometry';
 export function makeSurface({ width, height }: Size): SkSurface {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`No memory for a ${width}×${height} picture`);
-  // CanvasKit hands out uncleared memory.
-  surface.getCanvas().clear(Skia.Color('transparent'));
   return surface;
 }
 

@@ -1,3 +1,4 @@
+import { ClipOp } from '@shopify/react-native-skia';
 import { UNDO_STEPS } from '../../config/limits';
 import type { FrameItem } from '../../types/frame';
 import type { Steps } from '../../utils/steps';
@@ -72,6 +73,9 @@ export class LayerRaster {
     const painted = new Set<Cell>();
     const deadline = Date.now() + BATCH_MS;
     let count = this.nearest.count;
+    // The bench may be larger than the view, and Skia's antialiasing depends on where it clips.
+    canvas.save();
+    canvas.clipRect({ ...this.options.view, x: 0, y: 0 }, ClipOp.Intersect, false);
     try {
       do {
         const item = items[count++];
@@ -89,6 +93,7 @@ export class LayerRaster {
       painted.forEach((cell) => tiles.capture(cell, surface));
       this.states.push({ items, count, tiles: tiles.copy() });
     } finally {
+      canvas.restore();
       tiles.dispose();
     }
     this.findNearest();

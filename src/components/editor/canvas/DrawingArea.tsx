@@ -1,4 +1,3 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useDrawingArea } from '../../../hooks/useDrawingArea';
 import { strings } from '../../../i18n';
 import type { Size } from '../../../types/geometry';
+import { PictureView } from '../../PictureView';
 import { TraceAdjuster } from '../../trace/TraceAdjuster';
 import { PaperBacking } from './PaperBacking';
 import { ZoomChip } from './ZoomChip';
@@ -33,11 +33,7 @@ function Desk({ paper }: DeskProps): ReactElement {
           {areaSize && <PaperBacking paper={paper} fitScale={fitScale} placement={placement} />}
           {areaSize &&
             viewIds.map((viewId) => (
-              <SkiaPictureView
-                key={viewId}
-                nativeID={`${viewId}`}
-                style={[styles.plane, areaSize]}
-              />
+              <PictureView key={viewId} viewId={viewId} size={areaSize} style={styles.plane} />
             ))}
         </View>
       </GestureDetector>
@@ -55,7 +51,6 @@ export const DrawingArea = memo(function DrawingArea(): ReactElement | null {
 
 const styles = StyleSheet.create({
   desk: { flex: 1, overflow: 'hidden', backgroundColor: colors.desk },
-  // Paper coordinates run left to right in every language.
-  hands: { flex: 1, direction: 'ltr' },
-  plane: { position: 'absolute', top: 0, start: 0, pointerEvents: 'none' },
+  hands: { flex: 1 },
+  plane: { position: 'absolute', top: 0, start: 0 },
 });

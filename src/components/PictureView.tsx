@@ -1,0 +1,25 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Size } from '../types/geometry';
+
+interface PictureViewProps {
+  /** What `placePicture` addresses it by. */
+  viewId: number;
+  size: Size;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PictureView({ viewId, size, style }: PictureViewProps): ReactElement {
+  return (
+    <View style={[styles.untouchable, style]}>
+      {/* On the web this style goes to the DOM as it is, so it must be one plain object. */}
+      <SkiaPictureView nativeID={`${viewId}`} style={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+});
