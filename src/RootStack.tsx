@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { EditorScreen } from './screens/EditorScreen';
+import { ExportScreen } from './screens/ExportScreen';
 import { GalleryScreen } from './screens/GalleryScreen';
 import { PreviewScreen } from './screens/PreviewScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
+import { TemplatesScreen } from './screens/TemplatesScreen';
 import { UpgradeScreen } from './screens/UpgradeScreen';
 import type { RouteParams } from './types/navigation';
 
@@ -18,6 +20,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Gallery" component={GalleryScreen} />
       <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
       <Stack.Screen name="Preview" component={PreviewScreen} options={NO_SWIPE_BACK} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Templates" component={TemplatesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
     </Stack.Navigator>

@@ -25,8 +25,8 @@ export interface NewProject {
   template?: ProjectTemplate;
 }
 
-const DEFAULT_FPS = 12;
-const WHITE_PAPER = '#FFFFFF';
+export const DEFAULT_FPS = 12;
+export const WHITE_PAPER = '#FFFFFF';
 
 export function planNewProject({ name, aspect, transparentBg, template }: NewProject): SavePlan {
   const id = newId();

@@ -17,6 +17,8 @@ export const exporting = {
   watermark: 'Flipbook',
   start: 'Export',
   progress: 'Export progress',
+  working: (percent: number): string => `Exporting… ${percent}%`,
+  another: 'Export in another format',
   done: (name: string): string => `${name} is ready`,
   result: 'The exported animation',
   save: 'Save to Photos',

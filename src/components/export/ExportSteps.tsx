@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useExportJob } from '../../hooks/useExportJob';
+import { useExportOptions } from '../../hooks/useExportOptions';
+import { strings } from '../../i18n';
+import { describeFile } from '../../services/export/formats';
+import type { Project } from '../../types/project';
+import { ActionButton } from '../ActionButton';
+import { Banner } from '../Banner';
+import { ExportForm } from './ExportForm';
+import { ExportProgress } from './ExportProgress';
+import { ExportResult } from './ExportResult';
+
+interface ExportStepsProps {
+  project: Project;
+}
+
+/** The choices, then the progress, then the result. */
+export function ExportSteps({ project }: ExportStepsProps): ReactElement {
+  const choices = useExportOptions(project);
+  const { job, interrupted, start, clear } = useExportJob();
+  const startExport = (): void => start(choices.options);
+
+  if (job?.state === 'queued' || job?.state === 'rendering') {
+    return <ExportProgress progress={job.progress} onCancel={clear} />;
+  }
+  if (job?.outputPath) {
+    const file = { ...describeFile(project.name, job.format), uri: job.outputPath };
+    return <ExportResult file={file} format={job.format} onAnother={clear} />;
+  }
+  const problem = interrupted ? strings.export.interrupted : job?.error;
+  return (
+    <>
+      {problem && (
+        <Banner
+          tone="warning"
+          testID="export-problem"
+          message={problem}
+          action={{ label: strings.common.retry, testID: 'export-retry', onPress: startExport }}
+        />
+      )}
+      <ExportForm paper={project} choices={choices} />
+      <ActionButton
+        icon="share-outline"
+        label={strings.export.start}
+        testID="export-start"
+        onPress={startExport}
+      />
+    </>
+  );
+}
