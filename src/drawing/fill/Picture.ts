@@ -23,6 +23,15 @@ export function colorDistance(first: number, second: number): number {
   );
 }
 
+/** The same as a `colorDistance` within tolerance, at a fraction of the cost when interpreted. */
+export function isAlike(first: number, second: number): boolean {
+  for (let shift = 24; shift >= 0; shift -= 8) {
+    const difference = ((first >> shift) & 255) - ((second >> shift) & 255);
+    if (difference > TOLERANCE || difference < -TOLERANCE) return false;
+  }
+  return true;
+}
+
 export function isInk(pixel: number): boolean {
   return pixel >>> 24 > TOLERANCE;
 }

@@ -1,12 +1,12 @@
 import type { Box } from '../../types/geometry';
 import { holdsPoint } from './boxes';
 import type { Region } from './flood';
-import { bridgeNumber } from './gaps/marks';
+import { isBridge } from './gaps/marks';
 import { pointAt } from './Picture';
 import type { Picture } from './Picture';
 
 const SOLID = 240;
-const WIDEST_CRACK = 3;
+const WIDEST_CRACK = 4;
 
 /**
  * Where two lines meet at a narrow angle, a hairline of half-covered pixels runs on between them,
@@ -36,7 +36,7 @@ export function seepIntoCracks(
       for (const step of around) {
         const index = from + step;
         if (runEnds[index] !== 0 || pixels[index] >>> 24 >= SOLID || !isCrack(index)) continue;
-        if (bridgeNumber(pixels[index]) >= 0 || !holdsPoint(box, pointAt(ink, index))) continue;
+        if (isBridge(pixels[index]) || !holdsPoint(box, pointAt(ink, index))) continue;
         runEnds[index] = (index % width) + 1;
         pending.push(index);
       }
@@ -51,7 +51,7 @@ export function seepIntoCracks(
       while (runEnds[start] === 0) start++;
       const end = row + runEnds[start] - 1;
       // A crack starts only where the region is narrow one way or the other.
-      const isNarrow = end - start < 2;
+      const isNarrow = end - start < 3;
       if (isNarrow || (pixels[start - twoRows] !== 0 && pixels[start + twoRows] !== 0))
         seepFrom(start);
       if (pixels[end - twoRows] !== 0 && pixels[end + twoRows] !== 0) seepFrom(end);

@@ -1,5 +1,5 @@
 import type { Box, Point } from '../../types/geometry';
-import { colorDistance, indexAt, TOLERANCE } from './Picture';
+import { indexAt, isAlike } from './Picture';
 import type { Picture } from './Picture';
 
 /** Connected pixels of a picture, as horizontal runs. */
@@ -57,7 +57,7 @@ export function flood(picture: Picture, seed: Point, fence: Box = picture): Regi
           index = row + known;
           continue;
         }
-        if (pixel !== color && colorDistance(pixel, color) > TOLERANCE) {
+        if (pixel !== color && !isAlike(pixel, color)) {
           refused = pixel;
           continue;
         }
@@ -65,8 +65,7 @@ export function flood(picture: Picture, seed: Point, fence: Box = picture): Regi
         let start = index;
         for (; start > row; start--) {
           pixel = pixels[start - 1];
-          if (pixel !== color && (pixel === refused || colorDistance(pixel, color) > TOLERANCE))
-            break;
+          if (pixel !== color && (pixel === refused || !isAlike(pixel, color))) break;
         }
         for (index++; index < rowEnd; index++) {
           const lastEight = rowEnd - 8;
@@ -79,8 +78,7 @@ export function flood(picture: Picture, seed: Point, fence: Box = picture): Regi
             pixels[++index] === color && pixels[++index] === color
           ) index++;
           pixel = pixels[index];
-          if (pixel !== color && (pixel === refused || colorDistance(pixel, color) > TOLERANCE))
-            break;
+          if (pixel !== color && (pixel === refused || !isAlike(pixel, color))) break;
         }
 
         const y = row / width;

@@ -15,12 +15,16 @@ const UNREACHED = 0xff00;
  * Only `box` is looked at, which must lie inside the picture's border. Uses up `region` and
  * `scratch`, an array as long as the picture.
  */
-export function growUnderInk(ink: Picture, region: Region, box: Box, scratch: Int32Array): Mask {
+export function growUnderInk(
+  ink: Picture,
+  region: Region,
+  box: Box,
+  scratch: Int32Array,
+): { mask: Mask; bounds: Box } {
   const { x, y, width, height } = ink;
   const mask = { x, y, width, height, alpha: new Uint8Array(width * height) };
   const inkRuns = sweepDown(ink, region.runEnds, box, mask.alpha, scratch);
-  sweepUp(ink, region.runEnds, inkRuns, mask.alpha);
-  return mask;
+  return { mask, bounds: sweepUp(ink, region, inkRuns, mask.alpha) };
 }
 
 /** Carries depths down and to the right, and returns the runs of ink as pairs of indices. */
@@ -73,13 +77,15 @@ function sweepDown(
   return runs.subarray(0, count);
 }
 
-/** Carries depths up and to the left, which settles them, and covers the region's side. */
+/** Settles the depths from below and the right, covers the region's side and returns its bounds. */
 function sweepUp(
-  { pixels, width }: Picture,
-  depths: Uint16Array,
+  { pixels, x, y, width }: Picture,
+  { runEnds: depths, bounds }: Region,
   runs: Int32Array,
   alpha: Uint8Array,
-): void {
+): Box {
+  let [leftmost, top] = [bounds.x - x, bounds.y - y];
+  let [rightmost, bottom] = [leftmost + bounds.width, top + bounds.height];
   const [outside, inside] = [OUTSIDE, INSIDE];
 
   /** Two neighbours on opposite sides: the deeper one holds the line's middle, and is shared. */
@@ -97,6 +103,8 @@ function sweepUp(
   for (let run = runs.length - 2; run >= 0; run -= 2) {
     const start = runs[run];
     let index = runs[run + 1];
+    let firstOwn = -1;
+    let lastOwn = -1;
     let right = depths[index];
     if (right < outside) right = right === 0 ? outside : inside;
     while (--index >= start) {
@@ -109,6 +117,8 @@ function sweepUp(
 
       if (depth & 1) {
         alpha[index] = 255;
+        firstOwn = index;
+        if (lastOwn < 0) lastOwn = index;
         if ((right & below & 1) === 0) {
           if (!(right & 1) && right < UNREACHED) share(index, depth, index + 1, right);
           if (!(below & 1) && below < UNREACHED) share(index, depth, index + width, below);
@@ -121,5 +131,12 @@ function sweepUp(
       }
       right = depth;
     }
+    if (lastOwn < 0) continue;
+    const row = (start / width) | 0;
+    if (row < top) top = row;
+    if (row >= bottom) bottom = row + 1;
+    if (firstOwn - row * width < leftmost) leftmost = firstOwn - row * width;
+    if (lastOwn - row * width >= rightmost) rightmost = lastOwn - row * width + 1;
   }
+  return { x: x + leftmost, y: y + top, width: rightmost - leftmost, height: bottom - top };
 }

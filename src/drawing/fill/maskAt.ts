@@ -1,39 +1,21 @@
 import { brushOf } from '../brushes/brushes';
 import { strokePaths, strokeReach } from '../brushes/strokePaths';
 import type { FrameArt } from '../../types/frame';
-import type { Box, Point } from '../../types/geometry';
-import { boxOfPaper, boxOfPixel, holdsPoint, widenBox } from './boxes';
+import type { Point } from '../../types/geometry';
+import { boxOfPaper, boxOfPixel, holdsPoint } from './boxes';
 import type { FillScene } from './FillScene';
 import { flood } from './flood';
 import type { Line } from './gaps/lineEnds';
 import { INK_RIM, inkMask } from './inkMask';
+import { nearbyFirst } from './nearbyFirst';
 import { paperMask } from './paperMask';
 import { drawBorder, indexAt } from './Picture';
 import type { Mask } from './Picture';
 import { readInkColors, readLayer, readPaperColors } from './readScene';
 
-/** Most taps fill something within this distance, and need read no more of the frame. */
-const NEARBY = 320;
 const THINNEST_MARGIN = 6;
 /** A letter's stem against its font size, generously. */
 const STEM_SHARE = 0.25;
-
-/**
- * Tries the tap's surroundings, then the whole paper. `attempt` gets the box to read, with a spare
- * pixel all round, and the fence that keeps a region `margin` away from what was not read.
- */
-export function nearbyFirst(
-  paper: Box,
-  tap: Point,
-  margin: number,
-  attempt: (box: Box, fence: Box) => Mask | null,
-): Mask | null {
-  const fence = widenBox(boxOfPixel(tap), NEARBY, paper);
-  return (
-    attempt(widenBox(widenBox(fence, margin + 1, paper), 1), fence) ??
-    attempt(widenBox(paper, 1), paper)
-  );
-}
 
 export function linesOf({ strokes }: FrameArt): Line[] {
   const lastErased = strokes.reduce(

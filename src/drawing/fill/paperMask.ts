@@ -10,6 +10,9 @@ import { growUnderInk } from './growUnderInk';
 import { cropMask, drawBorder, indexAt, isInk, pointAt } from './Picture';
 import type { Mask, Picture } from './Picture';
 
+/** Partly covered pixels lie this far beyond the wholly covered ones. */
+const SOFT_EDGE = 2;
+
 /** Both pictures show the same box, whose outermost pixels are spare. Both are used up. */
 export interface PaperView {
   /** The fills, and over them the solid ink in a colour unlike the tapped one. */
@@ -45,10 +48,10 @@ export function paperMask(view: PaperView, tap: Point): Mask | null {
 
   const box = widenBox(region.bounds, thickestLine, widenBox(ink, -1));
   seepIntoCracks(ink, region, box);
-  const mask = growUnderInk(ink, region, box, colors.pixels);
+  const { mask, bounds } = growUnderInk(ink, region, box, colors.pixels);
   for (const bridge of bridges) {
     if (holdsPoint(box, bridge.from) || holdsPoint(box, bridge.to))
       smoothBridgeEdge(ink, mask, bridge);
   }
-  return cropMask(mask, box);
+  return cropMask(mask, widenBox(bounds, SOFT_EDGE, box));
 }

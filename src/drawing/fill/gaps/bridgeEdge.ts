@@ -1,12 +1,15 @@
+import { clamp } from '../../../utils/numbers';
 import { holdsPoint } from '../boxes';
 import { indexAt, isInk, pointAt } from '../Picture';
 import type { Mask, Picture } from '../Picture';
 import { sideOf } from './bridges';
 import type { Bridge } from './bridges';
-import { bridgeNumber } from './marks';
+import { isBridge } from './marks';
 
 /** Fills from both sides overlap by twice this, so that no paper shows along their seam. */
-const OVERLAP = 0.6;
+const OVERLAP = 0.8;
+/** Coverage falls over this many pixels. A narrower ramp would come out wavy when enlarged. */
+const RAMP = 1.8;
 const PROBE = 2.5;
 
 /** Replaces the stair steps that a bridge left in a mask with a straight antialiased edge. */
@@ -25,9 +28,9 @@ export function smoothBridgeEdge(ink: Picture, mask: Mask, bridge: Bridge): void
     if (isAhead === isBehind) continue;
     for (let index = middle - 2 * step; index <= middle + 2 * step; index += step) {
       const pixel = ink.pixels[index];
-      if (isInk(pixel) && bridgeNumber(pixel) < 0) continue;
+      if (isInk(pixel) && !isBridge(pixel)) continue;
       const inward = (sideOf(bridge, pointAt(ink, index)) / length) * (isAhead ? 1 : -1);
-      covers.set(index, 255 * Math.max(0, Math.min(1, inward + 0.5 + OVERLAP)));
+      covers.set(index, 255 * clamp((inward + OVERLAP) / RAMP + 0.5, 0, 1));
     }
   }
   covers.forEach((cover, index) => (mask.alpha[index] = cover));

@@ -1,7 +1,15 @@
 import type { Point } from '../../../types/geometry';
 import { isInk, pointAt } from '../Picture';
 import type { Picture } from '../Picture';
-import { BESIDE_BRIDGE, bridgeMark, bridgeNumber } from './marks';
+import {
+  BESIDE_BRIDGE,
+  BRIDGE,
+  BRIDGE_MIDDLE,
+  isBridge,
+  MARK_BITS,
+  numbered,
+  numberOf,
+} from './marks';
 import type { Opening } from './openings';
 
 /** An unseen line, one pixel thin, across an opening. */
@@ -32,9 +40,12 @@ export function layBridges(ink: Picture, openings: Opening[]): Bridge[] {
     if (!span) continue;
     const crossing = crossingOf(ink, opening, span);
     if (!crossing && span.length > PINHOLE) continue;
-    const mark = bridgeMark(bridges.length);
-    for (const index of span) if (!isInk(pixels[index])) pixels[index] = mark;
-    if (crossing) for (const side of crossing.sides) pixels[side] = BESIDE_BRIDGE;
+    const mark = numbered(BRIDGE, bridges.length);
+    for (let at = 0; at < span.length; at++) pixels[span[at]] = mark;
+    if (crossing) {
+      pixels[crossing.middle] = numbered(BRIDGE_MIDDLE, bridges.length);
+      pixels[crossing.sides[0]] = pixels[crossing.sides[1]] = BESIDE_BRIDGE;
+    }
     const { from, to, width, continuesLine } = opening;
     bridges.push({ from, to, width, continuesLine, span, crossing });
   }
@@ -48,12 +59,10 @@ function spanOf(ink: Picture, opening: Opening, bridges: Bridge[]): number[] | n
   const across = Math.floor(opening.to.x) - ink.x - x;
   const down = Math.floor(opening.to.y) - ink.y - y;
   const steps = Math.max(Math.abs(across), Math.abs(down));
-  const isCrossed = (pixel: number): boolean => {
-    const number = bridgeNumber(pixel);
-    return (
-      number >= 0 && straddles(opening, bridges[number]) && straddles(bridges[number], opening)
-    );
-  };
+  const isCrossed = (pixel: number): boolean =>
+    isBridge(pixel) &&
+    straddles(opening, bridges[numberOf(pixel)]) &&
+    straddles(bridges[numberOf(pixel)], opening);
   const span: number[] = [];
   for (let step = 1; step < steps; step++) {
     const share = step / steps;
@@ -62,8 +71,12 @@ function spanOf(ink: Picture, opening: Opening, bridges: Bridge[]): number[] | n
     // Two diagonals can cross without sharing a pixel.
     const beside = pixels[index + 1];
     if (beside !== 0 && isCrossed(beside)) return null;
-    if (pixel !== 0 && (pixel === BESIDE_BRIDGE || isCrossed(pixel))) return null;
-    if (pixel === 0 || !isInk(pixel) || bridgeNumber(pixel) >= 0) span.push(index);
+    if (pixel !== 0) {
+      if (pixel === BESIDE_BRIDGE || (pixel & MARK_BITS) === BRIDGE_MIDDLE || isCrossed(pixel))
+        return null;
+      if (isInk(pixel) && !isBridge(pixel)) continue;
+    }
+    span.push(index);
   }
   return span.length > 0 ? span : null;
 }
@@ -74,16 +87,21 @@ function straddles(line: Opening, { from, to }: Opening): boolean {
 
 function crossingOf(ink: Picture, opening: Opening, span: number[]): Bridge['crossing'] {
   const { pixels, width } = ink;
+  const { from, to } = opening;
   for (let tried = 0; tried < span.length; tried++) {
     const at = (tried + (span.length >> 1)) % span.length;
     const middle = span[at];
     if (isInk(pixels[middle])) continue;
-    const bare = [middle - 1, middle + 1, middle - width, middle + width].filter(
-      (index) => !isInk(pixels[index]) && index !== span[at - 1] && index !== span[at + 1],
-    );
-    const left = bare.find((index) => sideOf(opening, pointAt(ink, index)) < 0);
-    const right = bare.find((index) => sideOf(opening, pointAt(ink, index)) > 0);
-    if (left !== undefined && right !== undefined) return { middle, sides: [left, right] };
+    const side = sideOf(opening, pointAt(ink, middle));
+    const sides: [number, number] = [-1, -1];
+    for (const step of [-1, 1, -width, width]) {
+      const index = middle + step;
+      if (isInk(pixels[index]) || index === span[at - 1] || index === span[at + 1]) continue;
+      const shift =
+        step === 1 || step === -1 ? step * (from.y - to.y) : (step / width) * (to.x - from.x);
+      sides[side + shift < 0 ? 0 : 1] = index;
+    }
+    if (sides[0] >= 0 && sides[1] >= 0) return { middle, sides };
   }
   return undefined;
 }

@@ -18,43 +18,54 @@ export interface LineEnd extends Point {
   reach: number;
 }
 
+/** A line, or what an eraser left of one, with those of its ends that lie in the picture. */
+export interface Piece {
+  ends: LineEnd[];
+  length: number;
+}
+
 const STEP = 2;
 const HEADING_STEPS = 6;
 
 /** Where the ink of each line stops now: an erased end is gone, and a cut has made two more. */
-export function findLineEnds(ink: Picture, lines: Line[]): LineEnd[] {
+export function findPieces(ink: Picture, lines: Line[]): Piece[] {
   const inside = widenBox(ink, -1);
-  const ends: LineEnd[] = [];
+  const isInside = (point: Point): boolean => holdsPoint(inside, point);
   // Beyond the picture a line is taken to go on.
   const isDrawn = (point: Point): boolean =>
-    !holdsPoint(inside, point) || isInk(ink.pixels[indexAt(ink, point)]);
+    !isInside(point) || isInk(ink.pixels[indexAt(ink, point)]);
 
-  for (const { path, reach, mayBeCut } of lines) {
-    const addEnd = (tip: Point, behind: Point): void => {
-      const length = Math.hypot(tip.x - behind.x, tip.y - behind.y);
-      // A dot leads nowhere.
-      if (length < STEP || !holdsPoint(inside, tip)) return;
-      const heading = { x: (tip.x - behind.x) / length, y: (tip.y - behind.y) / length };
-      ends.push({ x: tip.x, y: tip.y, heading, reach });
-    };
-    const addStart = (points: Point[]): void => {
-      const first = points.findIndex(isDrawn);
-      if (first < 0) return;
-      addEnd(points[first], points[Math.min(first + HEADING_STEPS, points.length - 1)]);
-    };
+  const endOf = (path: Point[], direction: 1 | -1, reach: number): LineEnd[] => {
+    const points = stepsAlong(path, direction, 2 * HEADING_STEPS);
+    // The very tip of a pointed brush can be too faint to count.
+    const first = points.findIndex(isDrawn);
+    if (first < 0 || !isInside(points[first])) return [];
+    const { x, y } = points[first];
+    const behind = points[Math.min(first + HEADING_STEPS, points.length - 1)];
+    const length = Math.hypot(x - behind.x, y - behind.y);
+    // A dot leads nowhere.
+    if (length < STEP) return [];
+    return [{ x, y, reach, heading: { x: (x - behind.x) / length, y: (y - behind.y) / length } }];
+  };
 
-    if (!mayBeCut) {
-      // The very tip of a pointed brush can be too faint to count.
-      addStart(stepsAlong(path, 1, 2 * HEADING_STEPS));
-      addStart(stepsAlong(path, -1, 2 * HEADING_STEPS));
-    } else if (path.some((point) => holdsPoint(inside, point))) {
-      for (const piece of drawnPieces(stepsAlong(path, 1, Infinity), isDrawn)) {
-        addStart(piece);
-        addStart(piece.reverse());
-      }
-    }
+  return lines.flatMap(({ path, reach, mayBeCut }) => {
+    if (!(mayBeCut ? path : [path[0], path[path.length - 1]]).some(isInside)) return [];
+    const paths = mayBeCut ? drawnStretches(stepsAlong(path, 1, Infinity), isDrawn) : [path];
+    return paths.map((piece) => ({
+      ends: [...endOf(piece, 1, reach), ...endOf(piece, -1, reach)],
+      length: lengthOf(piece),
+    }));
+  });
+}
+
+function lengthOf(path: Point[]): number {
+  let length = 0;
+  for (let index = 1; index < path.length; index++) {
+    const dx = path[index].x - path[index - 1].x;
+    const dy = path[index].y - path[index - 1].y;
+    length += Math.sqrt(dx * dx + dy * dy);
   }
-  return ends;
+  return length;
 }
 
 /** Up to `count` evenly spaced points, from the path's start (1) or back from its end (-1). */
@@ -72,13 +83,13 @@ function stepsAlong(path: Point[], direction: 1 | -1, count: number): Point[] {
   return points;
 }
 
-function drawnPieces(points: Point[], isDrawn: (point: Point) => boolean): Point[][] {
-  const pieces: Point[][] = [];
+function drawnStretches(points: Point[], isDrawn: (point: Point) => boolean): Point[][] {
+  const stretches: Point[][] = [];
   let start = 0;
   for (let index = 0; index <= points.length; index++) {
     if (index < points.length && isDrawn(points[index])) continue;
-    if (index > start) pieces.push(points.slice(start, index));
+    if (index > start) stretches.push(points.slice(start, index));
     start = index + 1;
   }
-  return pieces;
+  return stretches;
 }

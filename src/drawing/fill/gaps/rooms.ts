@@ -1,12 +1,14 @@
 import { TOLERANCE } from '../Picture';
 import type { Picture } from '../Picture';
 import type { Bridge } from './bridges';
-import { bridgeNumber } from './marks';
+import { BRIDGE_MIDDLE, MARK_BITS, numberOf } from './marks';
 
 /** A stretch of paper that ink and bridges enclose, known only by its area and moments. */
 export interface Room {
   /** The integrals of 1, x, y, x², xy and y² over it. The area is negative around an island. */
   moments: number[];
+  /** The narrow way: a circle's diameter, about a square's side or a band's width. */
+  width: number;
   mergedInto?: Room;
 }
 
@@ -16,13 +18,12 @@ export function findRooms(ink: Picture, bridges: Bridge[]): Room[][] {
   bridges.forEach(({ crossing }, number) => {
     crossing?.sides.forEach((start, side) => {
       if (rooms[number][side]) return;
-      const room: Room = { moments: [] };
-      room.moments = walkOutline(ink, start, crossing.middle, (met, wall, beside) => {
-        const other = bridges[met].crossing;
-        if (other?.middle !== wall) return;
-        if (other.sides[0] === beside) rooms[met][0] = room;
-        if (other.sides[1] === beside) rooms[met][1] = room;
+      const room: Room = { moments: [], width: 0 };
+      room.moments = walkOutline(ink, start, crossing.middle, (met, beside) => {
+        const metSide = bridges[met].crossing?.sides.indexOf(beside) ?? -1;
+        if (metSide >= 0) rooms[met][metSide] = room;
       });
+      room.width = widthOf(room.moments);
     });
   });
   return rooms;
@@ -33,9 +34,9 @@ function walkOutline(
   { pixels, width }: Picture,
   start: number,
   firstWall: number,
-  onBridge: (number: number, wall: number, beside: number) => void,
+  onBridge: (number: number, beside: number) => void,
 ): number[] {
-  const tolerance = TOLERANCE;
+  const [tolerance, markBits, middle] = [TOLERANCE, MARK_BITS, BRIDGE_MIDDLE];
   const startLeft = firstWall - start;
   let left = startLeft;
   let ahead = left === 1 ? width : left === width ? -1 : left === -1 ? -width : 1;
@@ -48,18 +49,19 @@ function walkOutline(
   let sumXY = 0;
   let sumYY = 0;
   do {
-    if (wall >>> 24 === 128 && bridgeNumber(wall) >= 0)
-      onBridge(bridgeNumber(wall), index + left, index);
+    if ((wall & markBits) === middle) onBridge(numberOf(wall), index);
     if (left === 1 || left === -1) {
       const y = (index / width) | 0;
       const x = index - y * width + (left === 1 ? 1 : 0);
       const strip = left * x;
+      const byX = strip * x;
+      const byY = strip * y;
       area += strip;
-      sumX += strip * x;
-      sumY += strip * y;
-      sumXX += strip * x * x;
-      sumXY += strip * x * y;
-      sumYY += strip * y * y;
+      sumX += byX;
+      sumY += byY;
+      sumXX += byX * x;
+      sumXY += byX * y;
+      sumYY += byY * y;
     }
     const wasLeft = left;
     wall = pixels[index + ahead];
@@ -80,8 +82,7 @@ function walkOutline(
   return [area, sumX / 2, sumY, sumXX / 3, sumXY / 2, sumYY];
 }
 
-/** How wide a room is the narrow way: a circle's diameter, about a square's side or a band's width. */
-export function widthOf({ moments: [area, x, y, xx, xy, yy] }: Room): number {
+function widthOf([area, x, y, xx, xy, yy]: number[]): number {
   if (area < 0) return Infinity;
   const varianceX = xx / area - (x / area) ** 2;
   const varianceY = yy / area - (y / area) ** 2;
@@ -106,4 +107,5 @@ export function mergeRooms(first: Room, second: Room): void {
   absorbed.mergedInto = kept;
   if (kept.moments[0] < 0) return;
   kept.moments = kept.moments.map((moment, index) => moment + absorbed.moments[index]);
+  kept.width = widthOf(kept.moments);
 }

@@ -1,0 +1,158 @@
+import { colorAt } from '../../drawing/fill/colorAt';
+import { decodeImage } from '../../drawing/render/pixels';
+import { BLUE, circle, RED, TestFrame, through } from '../helpers/fillScene';
+
+const GREEN = '#00AA00';
+
+let frame: TestFrame;
+beforeEach(() => {
+  frame = new TestFrame({ width: 400, height: 400 });
+  frame.draw(circle(200, 200, 120));
+});
+afterEach(() => frame.dispose());
+
+const colorOf = (x: number, y: number) => frame.render().at(x, y);
+
+test('a fill is stored as a PNG mask cropped to it, which draws the same once decoded', () => {
+  frame.fill(200, 200);
+  const [{ bounds, maskPath, seedX, seedY }] = frame.art.fills;
+  const before = frame.render().rgba;
+  const mask = decodeImage(frame.masks.png(maskPath));
+  expect([mask.width(), mask.height(), seedX, seedY]).toEqual([
+    bounds.width,
+    bounds.height,
+    200,
+    200,
+  ]);
+  expect(bounds.width).toBeLessThan(246);
+  expect(Buffer.compare(frame.render().rgba, before)).toBe(0);
+  mask.dispose();
+});
+
+test('F4: filling a region again changes its colour in place', () => {
+  expect([frame.fill(200, 200), frame.fill(150, 220), frame.fill(250, 180, BLUE)]).toEqual([
+    true,
+    false,
+    true,
+  ]);
+  expect(frame.art.fills.map(({ color }) => color)).toEqual([BLUE]);
+  expect(frame.masks.paths()).toHaveLength(1);
+  frame.removeFill(200, 200);
+  expect(colorOf(200, 200)).toBe('clear');
+});
+
+test('so does filling again an open shape, or the background around it', () => {
+  frame.draw(circle(200, 200, 70, 25));
+  for (const color of [RED, BLUE, '#0505FF']) {
+    frame.fill(200, 200, color);
+    frame.fill(200, 100, color === RED ? GREEN : RED);
+    frame.fill(2, 2, color);
+  }
+  expect(frame.art.fills.map(({ color }) => color)).toEqual(['#0505FF', RED, '#0505FF']);
+});
+
+test('F6: half of a filled shape that a line has cut gets a fill of its own', () => {
+  frame.fill(200, 200);
+  frame.draw(through(200, 60, 200, 340)).fill(250, 200, BLUE);
+  expect([colorOf(150, 200), colorOf(250, 200)]).toEqual([RED, BLUE]);
+  frame.fill(250, 200, GREEN);
+  expect(frame.art.fills).toHaveLength(2);
+  frame.removeFill(250, 200);
+  expect([colorOf(150, 200), colorOf(250, 200)]).toEqual([RED, RED]);
+});
+
+test('a small loop drawn on a fill keeps its colour when the rest changes', () => {
+  frame.fill(200, 200);
+  frame.draw(circle(200, 200, 8)).fill(150, 200, BLUE);
+  expect([colorOf(150, 200), colorOf(200, 200)]).toEqual([BLUE, RED]);
+});
+
+describe('after erasing across a fill', () => {
+  beforeEach(() => {
+    frame.fill(200, 200);
+    frame.erase(through(40, 190, 360, 215), 30);
+  });
+
+  test('F7: the fill is cut, and a new line over the cut is whole', () => {
+    frame.draw(through(170, 120, 170, 280), { color: BLUE });
+    expect([colorOf(200, 150), colorOf(200, 200), colorOf(170, 200)]).toEqual([RED, 'clear', BLUE]);
+  });
+
+  test('a tap on the erased part fills it, with no seam', () => {
+    frame.fill(200, 200);
+    const { at } = frame.render();
+    for (let x = 100; x < 300; x += 7) for (let y = 170; y < 235; y++) expect(at(x, y)).toBe(RED);
+    expect(at(5, 5)).toBe('clear');
+  });
+
+  test('remove-fill finds nothing in the erased part', () => {
+    expect(frame.removeFill(200, 200)).toBe(false);
+  });
+
+  test('one remaining half can take a colour of its own', () => {
+    frame.fill(200, 130, BLUE);
+    expect([colorOf(200, 130), colorOf(200, 200), colorOf(200, 280)]).toEqual([BLUE, 'clear', RED]);
+  });
+});
+
+test('F9: a white fill on transparent paper is opaque white', () => {
+  frame.fill(200, 200, '#FFFFFF');
+  expect([colorOf(200, 200), colorOf(5, 5)]).toEqual(['#FFFFFF', 'clear']);
+});
+
+test('a line of the same colour as the fill under it still bounds the next one', () => {
+  frame.fill(200, 200);
+  frame.draw(circle(200, 200, 50), { color: RED }).fill(200, 200, BLUE);
+  expect([colorOf(200, 200), colorOf(200, 110)]).toEqual([BLUE, RED]);
+});
+
+test('a tap outside the paper does nothing', () => {
+  frame.fill(1, 1);
+  for (const [x, y] of [
+    [-1, 5],
+    [400, 5],
+    [5, 400],
+    [NaN, 5],
+  ]) {
+    expect([frame.fill(x, y, BLUE), frame.removeFill(x, y), colorAt(frame, { x, y })]).toEqual([
+      false,
+      false,
+      null,
+    ]);
+  }
+});
+
+test('remove-fill takes only what can be seen', () => {
+  expect(frame.removeFill(200, 200)).toBe(false);
+  frame.fill(200, 200);
+  frame.draw(through(150, 150, 250, 150), { size: 20 });
+  frame.draw(through(150, 250, 250, 250), { size: 20, brushStyle: 'marker' });
+  expect(frame.removeFill(200, 150)).toBe(false);
+  frame.fill(200, 150, BLUE);
+  frame.draw(through(230, 130, 230, 170), { size: 12, color: GREEN });
+  expect(frame.removeFill(230, 150)).toBe(false);
+  frame.removeFill(170, 150);
+  expect([colorOf(170, 150), colorOf(200, 200)]).toEqual(['#000000', RED]);
+  frame.removeFill(200, 250);
+  expect(frame.art.fills).toEqual([]);
+});
+
+test('the eyedropper gives the colour that was chosen, never a blend', () => {
+  frame.fill(200, 200, '#FFCC88');
+  frame.draw(through(150, 150, 250, 150), { size: 20, brushStyle: 'watercolor', color: '#3366CC' });
+  frame.draw(through(150, 250, 250, 250), {
+    size: 20,
+    brushStyle: 'crayon',
+    color: GREEN,
+    pressure: 0.1,
+  });
+  frame.fill(80, 200, '#552200');
+  const picked = [
+    [200, 200],
+    [200, 150],
+    [200, 250],
+    [200, 80],
+    [5, 5],
+  ].map(([x, y]) => colorAt(frame, { x, y }));
+  expect(picked).toEqual(['#FFCC88', '#3366CC', GREEN, '#552200', null]);
+});
