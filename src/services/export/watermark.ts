@@ -1,4 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeSurface, wholePaperView } from '../../drawing/render/pixels';
 import { paintText } from '../../drawing/render/text';
@@ -20,7 +20,9 @@ export function withWatermark(image: SkImage): SkImage {
   try {
     canvas.drawImage(image, 0, 0);
     paint.setAlphaf(OPACITY);
-    canvas.saveLayer(paint, pill);
+    // On a phone, saveLayer reads a rectangle after freeing it, so a clip bounds the layer.
+    canvas.clipRect(pill, ClipOp.Intersect, false);
+    canvas.saveLayer(paint);
     paint.setColor(Skia.Color('#000000'));
     canvas.drawRRect(Skia.RRectXY(pill, MARK.height / 2, MARK.height / 2), paint);
     const label = {

@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
+import { disk } from '../helpers/phoneFiles';
+import { renderApp } from '../helpers/renderApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const PATIENT = { timeout: 30_000 };
+
+async function press(...testIds) {
+  for (const testId of testIds) {
+    const control = await screen.findByTestId(testId, {}, PATIENT);
+    await act(async () => fireEvent.press(control));
+  }
+}
+
+async function openExport() {
+  const app = await renderApp();
+  await press('gallery-start-drawing', 'new-project-create', 'editor-export', 'export-format-gif');
+  return app;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('acceptance 10: with Photos denied, Save says so and Share still opens', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: false });
+  await openExport();
+  await press('export-start', 'export-save');
+  expect(screen.getByText('Allow Photos access in Settings to save')).toBeOnTheScreen();
+  expect(Asset.create).not.toHaveBeenCalled();
+  await press('export-share');
+  const [file] = disk.find('exports/');
+  expect(shareAsync).toHaveBeenCalledWith(file, {
+    mimeType: 'image/gif',
+    UTI: 'com.compuserve.gif',
+  });
+});
+
+test('Save to Photos asks only to add', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  await openExport();
+  await press('export-start', 'export-save');
+  expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
+  expect(Asset.create).toHaveBeenCalledWith(disk.find('exports/')[0]);
+  expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
+});
+
+test('going to the background cancels the job, and a banner offers a retry', async () => {
+  await openExport();
+  fireEvent.press(screen.getByTestId('export-start'));
+  expect(screen.getByTestId('export-cancel')).toBeOnTheScreen();
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener('background')));
+  expect(screen.getByText('The export stopped when you left the app.')).toBeOnTheScreen();
+  await press('export-retry');
+  expect(await screen.findByTestId('export-share', {}, PATIENT)).toBeOnTheScreen();
+});
+
+test.each(['format-apng', 'format-png-zip', 'format-pdf', 'size-full', 'transparent'])(
+  'export-%s opens Upgrade for a free user',
+  async (option) => {
+    const { currentRoute } = await openExport();
+    await press(`export-${option}`);
+    expect(currentRoute()).toBe('Upgrade');
+  },
+);
