@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { Ref } from 'react';
 import { PixelRatio } from 'react-native';
@@ -62,6 +63,9 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
       stage.dispose();
     };
   }, [paper, planes, session, store]);
+
+  const covered = !useIsFocused();
+  useEffect(() => running.current?.stage.setCovered(covered), [covered]);
 
   const settle = useCallback(
     (view: Viewport): void => {

@@ -1,6 +1,7 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
+import { pictureKey } from '../animation/playback';
 import { useProjectSession } from '../context/ProjectSessionContext';
 import { wholePaperView } from '../drawing/render/pixels';
 import { renderTick } from '../drawing/render/renderTick';
@@ -8,7 +9,11 @@ import { recordPicture } from '../drawing/stage/recordPicture';
 import { newViewId, placePicture, retirePicture } from '../services/pictureViews';
 import { Projector } from '../services/preview/Projector';
 import type { Showing } from '../services/preview/Projector';
+import { SlowPictures } from '../services/preview/SlowPictures';
+import { revisionOf } from '../services/storage/ProjectRecord';
 import type { Project } from '../types/project';
+
+const slowPictures = new SlowPictures();
 
 interface Projection {
   viewId: number;
@@ -32,13 +37,12 @@ export function useProjector(project: Project, scale: number, showing: Showing):
     const placement = { x: 0, y: 0, scale: scale / view.scale };
     const running = new Projector(
       {
-        render: async (tick, signal) =>
-          renderTick(
-            await readDrawing(tick.frameId),
-            tick,
-            { view, masks, background: bgColor },
-            signal,
-          ),
+        async render(tick, signal) {
+          const drawing = await readDrawing(tick.frameId);
+          const key = [pictureKey(tick), revisionOf(drawing), view.width].join();
+          const options = { view, masks, background: bgColor };
+          return slowPictures.get(key, () => renderTick(drawing, tick, options, signal));
+        },
         show(image, tick) {
           const picture = recordPicture((canvas) =>
             canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None),

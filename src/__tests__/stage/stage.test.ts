@@ -234,3 +234,16 @@ test('a drag moves a text in one undo step, and a tap opens it', async () => {
   rig.touch([[700, 700]]);
   expect(rig.store.getState().tools.textDraft).toMatchObject({ id: 't', text: 'Héllo' });
 });
+
+test('under another screen the stage gives memory back, and returns with the same picture', async () => {
+  rig = paperRig({ arts: [0, 1, 2, 3, 4].map((seed) => doodleArt(30, { seed })) });
+  for (const frameId of rig.frameIds) {
+    rig.store.dispatch(frameSelected(frameId));
+    await rig.settled();
+  }
+  const [bytes, pixels] = [rig.stage.bytes, rig.pixels()];
+  rig.stage.setCovered(true);
+  expect(rig.stage.bytes).toBeLessThan(bytes / 2);
+  rig.stage.setCovered(false);
+  expect(worstDifference(rig.pixels(), pixels)).toBe(0);
+});

@@ -1,6 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 import { UNDO_STEPS } from '../../config/limits';
 import type { FrameItem } from '../../types/frame';
+import type { RasterView } from '../../types/geometry';
 import type { Steps } from '../../utils/steps';
 import { paintItem } from '../render/layers';
 import type { LayerName, PaintOptions } from '../render/layers';
@@ -54,6 +55,10 @@ export class LayerRaster {
     this.nearest = this.blank;
   }
 
+  get view(): RasterView {
+    return this.options.view;
+  }
+
   get upToDate(): boolean {
     return this.nearest.count === this.target?.length;
   }
@@ -67,7 +72,7 @@ export class LayerRaster {
   /** Paints some of the missing items. Ending it early changes nothing. */
   *paintBatch(bench: Workbench): Steps {
     const items = this.target ?? [];
-    const surface = bench.take(this.options.view);
+    const surface = bench.take(this.view);
     const canvas = surface.getCanvas();
     const tiles = this.nearest.tiles.copy();
     const painted = new Set<Cell>();
@@ -75,11 +80,11 @@ export class LayerRaster {
     let count = this.nearest.count;
     // The bench may be larger than the view, and Skia's antialiasing depends on where it clips.
     canvas.save();
-    canvas.clipRect({ ...this.options.view, x: 0, y: 0 }, ClipOp.Intersect, false);
+    canvas.clipRect({ ...this.view, x: 0, y: 0 }, ClipOp.Intersect, false);
     try {
       do {
         const item = items[count++];
-        const touched = [...cellsOfItem(item, this.options.view)];
+        const touched = [...cellsOfItem(item, this.view)];
         const cells = isEraser(item)
           ? touched.filter((cell) => tiles.has(cell) || painted.has(cell))
           : touched;

@@ -6,13 +6,16 @@ import type { LayerName } from '../render/layers';
 import type { MaskLibrary } from '../render/MaskLibrary';
 import { LayerRaster } from './LayerRaster';
 import type { TileMeter } from './TileSet';
+import { sameView } from './views';
 import { Workbench } from './Workbench';
 
 const MEGABYTE = 1024 * 1024;
 /** With the work surfaces and the live stroke, this keeps the editor under 200 MB. */
 const TILE_BUDGET = 120 * MEGABYTE;
 /** Layers kept after they were last wanted, for flipping back and forth. */
-const SPARE_LAYERS = 12;
+const SPARE_LAYERS = 48;
+/** Spare layers give way early, so that they never crowd out what is painted ahead. */
+const SPARE_BUDGET = 80 * MEGABYTE;
 
 export interface LayerRequest {
   drawing: FrameDrawing;
@@ -82,12 +85,23 @@ export class RasterCache {
     return true;
   }
 
-  dispose(): void {
+  /** Frees all that is not wanted. */
+  trim(): void {
     this.dropBatch();
-    this.wanted.clear();
-    this.rasters.forEach((raster) => raster.dispose());
-    this.rasters.clear();
+    this.spares().forEach(([key, raster]) => this.evict(key, raster));
     this.bench.dispose();
+  }
+
+  /** Frees the spare layers of views that a pinch or a turn of the device has left behind. */
+  keepViews(views: RasterView[]): void {
+    for (const [key, raster] of this.spares()) {
+      if (!views.some((view) => sameView(raster.view, view))) this.evict(key, raster);
+    }
+  }
+
+  dispose(): void {
+    this.wanted.clear();
+    this.trim();
   }
 
   private itemsOf({ drawing, layer }: LayerAddress): FrameItem[] {
@@ -110,14 +124,18 @@ export class RasterCache {
     this.batch = null;
   }
 
+  private spares(): [string, LayerRaster][] {
+    return [...this.rasters].filter(([, raster]) => !this.wanted.has(raster));
+  }
+
   private makeRoom(): void {
     const overBudget = (): boolean => this.meter.bytes > TILE_BUDGET;
-    for (const [key, raster] of this.rasters) {
-      if (this.wanted.has(raster)) break;
-      const crowded = this.rasters.size - this.wanted.size > SPARE_LAYERS;
-      // Spare layers give way early, so that they never crowd out what is painted ahead.
-      if (crowded || this.meter.bytes > TILE_BUDGET / 2) this.evict(key, raster);
-    }
+    const tooMuchToSpare = (): boolean => this.meter.bytes > SPARE_BUDGET;
+    const spares = this.spares();
+    for (const [, raster] of spares) while (tooMuchToSpare() && raster.shedState());
+    spares.forEach(([key, raster], index) => {
+      if (tooMuchToSpare() || spares.length - index > SPARE_LAYERS) this.evict(key, raster);
+    });
     for (const [raster, request] of [...this.wanted].reverse()) {
       while (overBudget() && raster.shedState());
       if (overBudget() && request.need !== 'now') this.evict(keyOf(request), raster);

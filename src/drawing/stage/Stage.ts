@@ -38,6 +38,7 @@ export class Stage {
   private views: SourceViews | null = null;
   /** Finished strokes that show from their own tiles until the frame's rasters catch up. */
   private lifted: LiveLayer[] = [];
+  private covered = false;
   private probes: Probe[] = [];
   private sliceTimer: ReturnType<typeof setTimeout> | undefined;
   private flipTimer: ReturnType<typeof setTimeout> | undefined;
@@ -69,6 +70,13 @@ export class Stage {
       drawing && this.cache.find({ drawing, view: visible, layer: 'lines' })?.finished;
     const standIn = painted && !sameView(visible, views.visible) ? visible : previous;
     this.views = { ...views, previous: standIn && standIn.scale > fit.scale ? standIn : null };
+    this.work();
+    this.cache.keepViews([views.visible, views.fit, views.farSkin, this.paperView]);
+  }
+
+  /** While another screen is in front, the stage rests and gives back the memory it can. */
+  setCovered(covered: boolean): void {
+    this.covered = covered;
     this.work();
   }
 
@@ -142,6 +150,7 @@ export class Stage {
     this.sliceTimer = undefined;
     // The pen shares this thread, so nothing else is painted while it is down.
     if (!this.views || this.planes.live) return;
+    if (this.covered && this.probes.length === 0) return this.rest(this.views);
     this.cache.want([
       ...requestLayers(this.probes[0]?.drawing, this.paperView, 'now', PROBED_LAYERS),
       ...sceneRequests(this.scene, this.views, this.paperView),
@@ -155,6 +164,18 @@ export class Stage {
     this.planes.flush();
     if (more || this.probes.length > 0) this.sliceTimer = setTimeout(() => this.work(), 0);
     this.answerProbe();
+  }
+
+  private rest({ visible, fit }: SourceViews): void {
+    const { current, skins } = this.scene;
+    this.cache.want([
+      ...requestLayers(current, visible, 'held'),
+      ...[current, ...skins.map(({ drawing }) => drawing)].flatMap((drawing) =>
+        requestLayers(drawing, fit, 'held'),
+      ),
+    ]);
+    this.cache.trim();
+    this.liveBench.dispose();
   }
 
   private answerProbe(): void {

@@ -8,7 +8,7 @@ import type { AppStore } from '../store';
 import type { PenRest } from './PenRest';
 
 /** Frames that stay after they were last wanted, so that flipping back reads nothing. */
-export const SPARE_FRAMES = 8;
+export const SPARE_FRAMES = 16;
 /** The masks of frames that were read but are not in the store stay until they pass both. */
 export const LENT_MASK_BYTES = 8 * 1024 * 1024;
 const LENT_FRAMES = 8;
