@@ -17,8 +17,7 @@ async function launchAndBuy() {
   return store;
 }
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
+beforeEach(() => {
   testStore.answer = 'purchased';
   testStore.setOwned(false);
 });

@@ -20,10 +20,9 @@ async function launch(routes = ['Settings', 'Upgrade']) {
 
 const press = (testID) => act(async () => fireEvent.press(screen.getByTestId(testID)));
 
-beforeEach(async () => {
+beforeEach(() => {
   stopWatching?.();
   jest.restoreAllMocks();
-  await AsyncStorage.clear();
   testStore.answer = 'purchased';
   testStore.setOwned(false);
 });

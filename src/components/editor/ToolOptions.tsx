@@ -19,6 +19,8 @@ export function ToolOptions({ onOpen }: ToolOptionsProps): ReactElement {
   const tool = useAppSelector(({ tools }) => (tools.pickingColor ? 'eyedropper' : tools.tool));
   const { wide } = useEditorLayout();
   const { isPro, allow } = useProGate();
+  // If Pro lapses, a photo that is there can still be moved or removed.
+  const hasPhoto = useAppSelector(({ project }) => Boolean(project.project?.trace));
   return (
     <View style={[styles.row, wide && styles.beside]}>
       <View style={styles.options}>
@@ -36,8 +38,8 @@ export function ToolOptions({ onOpen }: ToolOptionsProps): ReactElement {
         icon="image-outline"
         label={strings.editor.trace}
         testID="editor-trace"
-        locked={!isPro}
-        onPress={() => allow('tracePhoto') && onOpen('trace')}
+        locked={!isPro && !hasPhoto}
+        onPress={() => (hasPhoto || allow('tracePhoto')) && onOpen('trace')}
       />
     </View>
   );
