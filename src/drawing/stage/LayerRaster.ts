@@ -94,7 +94,7 @@ export class LayerRaster {
         }
         if (cells.length > 0) yield* paintItem(canvas, item, this.layer, this.options);
         else yield;
-      } while (!isWorthKeeping(count, items) && Date.now() < deadline);
+      } while (!this.isWorthKeeping(count, items) && Date.now() < deadline);
       painted.forEach((cell) => tiles.capture(cell, surface));
       this.states.push({ items, count, tiles: tiles.copy() });
     } finally {
@@ -134,6 +134,12 @@ export class LayerRaster {
     );
   }
 
+  /** The states on the way to an undo serve the next undos. */
+  private isWorthKeeping(count: number, items: FrameItem[]): boolean {
+    const tail = this.finished ? CHECKPOINT_STRIDE : 1;
+    return items.length - count <= tail || isCheckpointCount(count, items);
+  }
+
   private inUse(state: LayerState): boolean {
     return state === this.nearest || state === this.finished;
   }
@@ -152,9 +158,4 @@ export class LayerRaster {
 
 function isCheckpointCount(count: number, items: FrameItem[]): boolean {
   return count % CHECKPOINT_STRIDE === 0 && items.length - count <= CHECKPOINT_REACH;
-}
-
-/** The state before the last item serves a first undo, and a text that is being retyped. */
-function isWorthKeeping(count: number, items: FrameItem[]): boolean {
-  return count >= items.length - 1 || isCheckpointCount(count, items);
 }
