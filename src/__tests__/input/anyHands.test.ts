@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { handRig, PAPER, PLATFORMS } from './handRig';
 
 const place = fc.integer({ min: -50, max: 700 });

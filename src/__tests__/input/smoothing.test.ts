@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { penPressure } from '../../drawing/input/pressure';
 import { StrokeBuilder } from '../../drawing/input/StrokeBuilder';
 import { PRESSURE_FEELS } from '../../types/settings';

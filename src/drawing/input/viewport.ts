@@ -12,7 +12,6 @@ export interface ViewChange {
 }
 
 export function fittedViewport(paper: Size): Viewport {
-  'worklet';
   return { zoom: 1, center: { x: paper.width / 2, y: paper.height / 2 } };
 }
 
