@@ -15,7 +15,7 @@ import { pieceOf, sweepOutline } from './sweepOutline';
 import type { Piece } from './sweepOutline';
 
 /** Steps to a path. A live stroke redraws only its last path; earlier ones are kept as pixels. */
-const PIECE = 32;
+export const PIECE = 32;
 const LONGEST_PATH = 200;
 const TILE = 128;
 
