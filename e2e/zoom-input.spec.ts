@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { colorName, expect, pixelsOf, press, startDrawing, test } from './helpers/app';
+
+const paperBox = async (page: Page) => (await page.getByTestId('editor-paper').boundingBox())!;
+
+/** How far the middle of the ink around a screen position is from it, in screen pixels. */
+async function inkOffset(page: Page, x: number, y: number) {
+  const screen = pixelsOf(await page.screenshot());
+  let [ink, sumX, sumY] = [0, 0, 0];
+  for (let row = Math.floor(y) - 30; row < y + 30; row++) {
+    for (let column = Math.floor(x) - 30; column < x + 30; column++) {
+      const pixel = screen.at(column, row);
+      const weight = colorName(pixel) === 'white' ? 0 : 255 - pixel[0];
+      ink += weight;
+      sumX += weight * (column + 0.5 - x);
+      sumY += weight * (row + 0.5 - y);
+    }
+  }
+  return ink === 0 ? Infinity : Math.hypot(sumX / ink, sumY / ink);
+}
+
+for (const aspect of ['square', 'portrait', 'landscape']) {
+  test(`a mark lands within a pixel of the touch at every zoom of ${aspect} paper`, async ({
+    page,
+  }) => {
+    const hands = await startDrawing(page, { aspect });
+    const fitted = await hands.aim();
+    const width = aspect === 'landscape' ? 1920 : 1080;
+    const [x, y] = [width * 0.53, ((width * fitted.height) / fitted.width) * 0.48];
+    let zoom = 1;
+    for (const [next, device] of [
+      [1, 'pen'],
+      [0.5, 'finger'],
+      [2.7, 'pen'],
+      [8, 'finger'],
+    ] as const) {
+      if (next !== zoom) await hands.pinch([x, y], next / zoom, 2);
+      zoom = next;
+      await expect.poll(async () => (await paperBox(page)).width / fitted.width).toBeCloseTo(zoom);
+      await hands.draw([[x, y]], device);
+      const box = await paperBox(page);
+      const scale = box.width / width;
+      await expect
+        .poll(() => inkOffset(page, box.x + x * scale, box.y + y * scale))
+        .toBeLessThan(1);
+      await press(page, 'editor-undo');
+    }
+  });
+}
+
+test('a wheel zooms about the pointer, and a trackpad pans and pinches', async ({ page }) => {
+  const fitted = await (await startDrawing(page)).aim();
+  const pointer = { x: fitted.x + fitted.width / 4, y: fitted.y + fitted.height / 2 };
+  await page.mouse.move(pointer.x, pointer.y);
+  await page.mouse.wheel(0, -120);
+  await expect.poll(async () => (await paperBox(page)).width).toBeGreaterThan(fitted.width * 1.2);
+  const zoomed = await paperBox(page);
+  expect(Math.abs(zoomed.x + zoomed.width / 4 - pointer.x)).toBeLessThan(1);
+
+  await page.waitForTimeout(300);
+  await page.mouse.wheel(12, 20);
+  await expect
+    .poll(() => paperBox(page))
+    .toEqual({
+      x: expect.closeTo(zoomed.x - 12, 0),
+      y: expect.closeTo(zoomed.y - 20, 0),
+      width: expect.closeTo(zoomed.width),
+      height: expect.closeTo(zoomed.height),
+    });
+
+  await page.keyboard.down('Control');
+  await page.mouse.wheel(0, 10);
+  await expect.poll(async () => (await paperBox(page)).width).toBeLessThan(zoomed.width * 0.95);
+});
