@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../config/theme';
-import { strings } from '../i18n';
-import { IconButton } from './IconButton';
+import { GoBackButton } from './GoBackButton';
 import { UiText } from './UiText';
 
 interface ScreenHeaderProps {
@@ -15,18 +13,10 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, backTestID, start, end }: ScreenHeaderProps): ReactElement {
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {backTestID !== undefined && (
-          <IconButton
-            icon="chevron-back"
-            label={strings.common.back}
-            testID={backTestID}
-            onPress={() => navigation.goBack()}
-          />
-        )}
+        {backTestID !== undefined && <GoBackButton testID={backTestID} />}
         {start}
       </View>
       <UiText role="heading" variant="heading" fixed style={styles.title}>

@@ -25,6 +25,8 @@ interface SegmentedChoiceProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   iconsOnly?: boolean;
+  /** Equal widths, for short labels in rows that must line up. */
+  even?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,6 +36,7 @@ export function SegmentedChoice<Value>({
   value,
   onChange,
   iconsOnly,
+  even,
   style,
 }: SegmentedChoiceProps<Value>): ReactElement {
   return (
@@ -49,7 +52,7 @@ export function SegmentedChoice<Value>({
             label={segment.locked ? strings.common.locked(segment.label) : segment.label}
             testID={segment.testID}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, even && styles.even, chosen && styles.chosen]}
           >
             {segment.icon && <Icon name={segment.icon} size={sizes.iconSmall} color={ink} />}
             {!iconsOnly && (
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radii.button,
   },
+  even: { flexBasis: 0, paddingHorizontal: 0 },
   chosen: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

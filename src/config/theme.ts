@@ -38,6 +38,7 @@ export const sizes = {
   iconHero: 48,
   dialog: 400,
   sheet: 480,
+  sideSheet: 328,
   /** The widest a column of settings or prose grows on a tablet. */
   column: 600,
 } as const;

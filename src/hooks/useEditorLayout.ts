@@ -10,6 +10,7 @@ export interface EditorLayout {
   /** The tools stand in a rail beside the paper, and their options in the top bar. */
   rail: boolean;
   wide: boolean;
+  /** A phone on its side, where the timeline is a rail too. */
   low: boolean;
   leftHanded: boolean;
 }

@@ -3,6 +3,8 @@ import type { Ref } from 'react';
 import type { FlatList, FlatListProps, PointerEvent, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { tapFeedback } from '../services/haptics';
 import { holdTouchScroll } from '../services/touchScroll';
 import { frameMoved, frameSelected } from '../store/projectSlice';
@@ -22,6 +24,8 @@ export interface FrameDrag {
 interface FrameStrip {
   frameIds: string[];
   drag: FrameDrag | null;
+  /** Where the dragging hand is, along the visible strip. */
+  handAt: SharedValue<number>;
   gesture: PanGesture;
   viewProps: { ref: Ref<View>; onPointerMove(event: PointerEvent): void };
   listRef: Ref<FlatList<string>>;
@@ -29,7 +33,7 @@ interface FrameStrip {
 }
 
 /** Keeps the current frame in view, and drags frames to new places. */
-export function useFrameStrip(): FrameStrip {
+export function useFrameStrip(vertical: boolean): FrameStrip {
   const store = useAppStore();
   const frameIds = useAppSelector(({ project }) => project.project?.frameOrder ?? NO_FRAMES);
   const current = useAppSelector(({ project }) => frameIds.indexOf(project.currentFrameId ?? ''));
@@ -38,14 +42,16 @@ export function useFrameStrip(): FrameStrip {
   const [mouse, setMouse] = useState(false);
   const view = useRef<View>(null);
   const list = useRef<FlatList<string>>(null);
-  const strip = useRef({ offset: 0, width: 0 });
-  const hand = useRef<(FrameDrag & { x: number }) | null>(null);
-  const downAt = useRef(0);
+  const strip = useRef({ offset: 0, length: 0 });
+  const hand = useRef<FrameDrag | null>(null);
+  const handPosition = useRef(0);
+  const handAt = useSharedValue(0);
+  const axis = vertical ? 'y' : 'x';
   const count = frameIds.length;
 
   const scrollTo = useCallback(
     (wanted: number): void => {
-      const offset = clamp(wanted, 0, Math.max(0, count * SLOT - strip.current.width));
+      const offset = clamp(wanted, 0, Math.max(0, count * SLOT - strip.current.length));
       if (offset === strip.current.offset) return;
       strip.current.offset = offset;
       list.current?.scrollToOffset({ offset, animated: false });
@@ -53,20 +59,23 @@ export function useFrameStrip(): FrameStrip {
     [count],
   );
   const showCurrent = useCallback((): void => {
-    const { offset, width } = strip.current;
-    if (width > 0) scrollTo(offsetShowing(current, offset, width));
+    const { offset, length } = strip.current;
+    if (length > 0) scrollTo(offsetShowing(current, offset, length));
   }, [current, scrollTo]);
   useEffect(showCurrent, [showCurrent]);
 
   const follow = useCallback(
-    (x: number): void => {
+    (position: number): void => {
       const held = hand.current;
       if (!held) return;
-      const to = slotAt(strip.current.offset + x, count);
-      hand.current = { ...held, to, x };
-      if (to !== held.to) setDrag({ from: held.from, to });
+      const to = slotAt(strip.current.offset + position, count);
+      handPosition.current = position;
+      handAt.set(position);
+      if (to === held.to) return;
+      hand.current = { ...held, to };
+      setDrag(hand.current);
     },
-    [count],
+    [count, handAt],
   );
 
   const dragging = drag !== null;
@@ -74,8 +83,8 @@ export function useFrameStrip(): FrameStrip {
     if (!dragging) return undefined;
     const timer = setInterval(() => {
       if (!hand.current) return;
-      scrollTo(strip.current.offset + edgeScroll(hand.current.x, strip.current.width));
-      follow(hand.current.x);
+      scrollTo(strip.current.offset + edgeScroll(handPosition.current, strip.current.length));
+      follow(handPosition.current);
     }, SCROLL_TICK_MS);
     return () => clearInterval(timer);
   }, [dragging, follow, scrollTo]);
@@ -88,16 +97,17 @@ export function useFrameStrip(): FrameStrip {
     const pan = Gesture.Pan().withTestId('timeline-drag').runOnJS(true);
     return pan
       .activateAfterLongPress(mouse ? 0 : LONG_PRESS_MS)
-      .onBegin(({ x }) => (downAt.current = x))
-      .onStart(({ x }) => {
-        const position = strip.current.offset + downAt.current;
+      .onBegin((event) => (handPosition.current = event[axis]))
+      .onStart((event) => {
+        const position = strip.current.offset + handPosition.current;
         if (position >= count * SLOT) return;
         const from = slotAt(position, count);
-        hand.current = { from, to: from, x };
-        setDrag({ from, to: from });
+        hand.current = { from, to: from };
+        setDrag(hand.current);
+        follow(event[axis]);
         tapFeedback();
       })
-      .onUpdate(({ x }) => follow(x))
+      .onUpdate((event) => follow(event[axis]))
       .onFinalize((_, dropped) => {
         const held = hand.current;
         hand.current = null;
@@ -106,11 +116,12 @@ export function useFrameStrip(): FrameStrip {
         store.dispatch(frameSelected(frameIds[held.from]));
         if (held.to !== held.from) store.dispatch(frameMoved({ from: held.from, to: held.to }));
       });
-  }, [count, follow, frameIds, mouse, store]);
+  }, [axis, count, follow, frameIds, mouse, store]);
 
   return {
     frameIds,
     drag,
+    handAt,
     gesture,
     viewProps: {
       ref: view,
@@ -118,9 +129,9 @@ export function useFrameStrip(): FrameStrip {
     },
     listRef: list,
     listProps: {
-      onScroll: ({ nativeEvent }) => (strip.current.offset = nativeEvent.contentOffset.x),
+      onScroll: ({ nativeEvent }) => (strip.current.offset = nativeEvent.contentOffset[axis]),
       onLayout: ({ nativeEvent }) => {
-        strip.current.width = nativeEvent.layout.width;
+        strip.current.length = nativeEvent.layout[vertical ? 'height' : 'width'];
         showCurrent();
       },
       // A list cannot scroll to a frame until it has grown to hold it.

@@ -12,12 +12,16 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { Timeline } from '../components/timeline/Timeline';
 import { space } from '../config/theme';
 import { useEditorLayout } from '../hooks/useEditorLayout';
+import { useFrameActions } from '../hooks/useFrameActions';
 
 export function EditorScreen(): ReactElement {
-  const { rail, wide, leftHanded } = useEditorLayout();
+  const { rail, wide, low, leftHanded } = useEditorLayout();
   const [panel, setPanel] = useState<EditorPanel | null>(null);
+  // Held here so that a deleted frame can still be brought back after the device is turned.
+  const frameActions = useFrameActions();
   const tools = <ToolBar onOpen={setPanel} />;
   const options = <ToolOptions onOpen={setPanel} />;
+  const timeline = <Timeline actions={frameActions} onHold={() => setPanel('hold')} />;
   const across = leftHanded ? styles.rowMirrored : styles.row;
 
   return (
@@ -35,6 +39,7 @@ export function EditorScreen(): ReactElement {
             <SaveProblemBanner />
           </View>
         </View>
+        {low && timeline}
       </View>
       {!rail && (
         <View style={[styles.toolBars, wide && across]}>
@@ -42,7 +47,7 @@ export function EditorScreen(): ReactElement {
           {options}
         </View>
       )}
-      <Timeline onHold={() => setPanel('hold')} />
+      {!low && timeline}
     </ScreenFrame>
   );
 }

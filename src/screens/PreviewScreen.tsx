@@ -1,19 +1,25 @@
 import type { ReactElement } from 'react';
+import { GoBackButton } from '../components/GoBackButton';
 import { Player } from '../components/preview/Player';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useEditorLayout } from '../hooks/useEditorLayout';
 import { strings } from '../i18n';
 
 export function PreviewScreen(): ReactElement {
   const project = useAppSelector((state) => state.project.project);
+  // A phone on its side has no height to spare for a header.
+  const { low } = useEditorLayout();
   return (
     <ScreenFrame
       testID="preview"
       ground="card"
-      header={<ScreenHeader title={strings.preview.title} backTestID="preview-back" />}
+      header={!low && <ScreenHeader title={strings.preview.title} backTestID="preview-back" />}
     >
-      {project && <Player project={project} />}
+      {project && (
+        <Player project={project} corner={low && <GoBackButton testID="preview-back" />} />
+      )}
     </ScreenFrame>
   );
 }

@@ -3,9 +3,12 @@ import type { View } from 'react-native';
 /** A browser would take a dragging finger for a scroll, and cancel the drag. */
 export function holdTouchScroll(view: View, isHeld: () => boolean): () => void {
   const element = view as unknown as HTMLElement;
-  const hold = (event: TouchEvent): void => {
+  const hold = (event: Event): void => {
     if (isHeld()) event.preventDefault();
   };
-  element.addEventListener('touchmove', hold, { passive: false });
-  return () => element.removeEventListener('touchmove', hold);
+  // A touch keeps reporting to the element it began on, even once a list has dropped that.
+  const follow = ({ target }: Event): void =>
+    target?.addEventListener('touchmove', hold, { passive: false });
+  element.addEventListener('touchstart', follow, { passive: false });
+  return () => element.removeEventListener('touchstart', follow);
 }

@@ -23,10 +23,7 @@ jest.mock('@expo/vector-icons/Ionicons', () => ({
   __esModule: true,
   default: jest.requireActual('react-native').Text,
 }));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./sheetLibrary'));
 
 // These two load native classes as they are imported.
 jest.mock('expo-media-library', () => ({

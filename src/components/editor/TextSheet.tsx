@@ -5,7 +5,7 @@ import { space } from '../../config/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { strings } from '../../i18n';
-import { ActionButton } from '../ActionButton';
+import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 import { Slider } from '../Slider';
 import { TextField } from '../TextField';
@@ -38,42 +38,43 @@ export function TextSheet({ frameId }: TextSheetProps): ReactElement | null {
         onChangeText={(text) => change({ text: text.normalize() })}
         onSubmitEditing={finish}
         returnKeyType="done"
+        after={
+          <>
+            <IconButton
+              icon="trash-outline"
+              label={strings.common.delete}
+              testID="text-delete"
+              onPress={() => {
+                change({ text: '' });
+                finish();
+              }}
+            />
+            <IconButton
+              icon="checkmark"
+              label={words.done}
+              testID="text-done"
+              prominent
+              onPress={finish}
+            />
+          </>
+        }
       />
       <View style={styles.row}>
         {SLIDERS.map(({ name, property, ...slider }) => (
-          <View key={name} style={styles.half}>
-            <UiText variant="smallStrong">{words[name]}</UiText>
+          <View key={name} style={styles.setting}>
+            <UiText variant="smallStrong" fixed>
+              {words[name]}
+            </UiText>
             <Slider
               {...slider}
               label={words[name]}
               testID={`text-${name}`}
               value={draft[property]}
               onChange={(value) => change({ [property]: value })}
+              style={styles.slider}
             />
           </View>
         ))}
-      </View>
-      <View style={styles.row}>
-        <ActionButton
-          kind="secondary"
-          compact
-          icon="trash-outline"
-          label={strings.common.delete}
-          testID="text-delete"
-          onPress={() => {
-            change({ text: '' });
-            finish();
-          }}
-          style={styles.half}
-        />
-        <ActionButton
-          compact
-          icon="checkmark"
-          label={words.done}
-          testID="text-done"
-          onPress={finish}
-          style={styles.half}
-        />
       </View>
     </Sheet>
   );
@@ -81,5 +82,6 @@ export function TextSheet({ frameId }: TextSheetProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
+  setting: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  slider: { flex: 1 },
 });

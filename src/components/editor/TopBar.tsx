@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../config/theme';
+import { colors, radii, space } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { strings } from '../../i18n';
 import { toolsChanged } from '../../store/toolsSlice';
+import { GoBackButton } from '../GoBackButton';
 import { IconButton } from '../IconButton';
 import type { EditorPanel } from './EditorSheets';
 import { HistoryButtons } from './HistoryButtons';
@@ -21,27 +22,24 @@ export function TopBar({ onOpen, children }: TopBarProps): ReactElement {
   const onionShown = useAppSelector(({ tools }) => tools.onionShown);
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon="chevron-back"
-        label={strings.common.back}
-        testID="editor-back"
-        onPress={() => navigation.goBack()}
-      />
+      <GoBackButton testID="editor-back" />
       <HistoryButtons />
       <View style={styles.middle}>{children}</View>
-      <IconButton
-        icon="onion"
-        label={strings.editor.onion.title}
-        testID="editor-onion"
-        selected={onionShown}
-        onPress={() => dispatch(toolsChanged({ onionShown: !onionShown }))}
-      />
-      <IconButton
-        icon="options-outline"
-        label={strings.editor.onion.settings}
-        testID="editor-onion-panel"
-        onPress={() => onOpen('onion')}
-      />
+      <View style={[styles.onion, onionShown && styles.onionShown]}>
+        <IconButton
+          icon="onion"
+          label={strings.editor.onion.title}
+          testID="editor-onion"
+          selected={onionShown}
+          onPress={() => dispatch(toolsChanged({ onionShown: !onionShown }))}
+        />
+        <IconButton
+          icon="options-outline"
+          label={strings.editor.onion.settings}
+          testID="editor-onion-panel"
+          onPress={() => onOpen('onion')}
+        />
+      </View>
       <IconButton
         icon="share-outline"
         label={strings.editor.export}
@@ -67,5 +65,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  // One shape for the two buttons shows whose settings these are.
+  onion: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.screen },
+  onionShown: { backgroundColor: colors.primaryTint },
   middle: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 });

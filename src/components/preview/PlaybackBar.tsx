@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FPS_RANGE } from '../../config/limits';
 import { colors, sizes, space } from '../../config/theme';
 import type { PreviewControls } from '../../hooks/usePreviewControls';
@@ -22,6 +22,8 @@ const MODES = PLAY_MODES.map((value) => ({
   icon: ICONS[value],
   testID: `preview-${value}`,
 }));
+/** What the three directions need to show their names, at ordinary text size. */
+const NAMES_WIDTH = 320;
 
 interface PlaybackBarProps {
   playMode: PlayMode;
@@ -30,6 +32,7 @@ interface PlaybackBarProps {
 
 export function PlaybackBar({ playMode, controls }: PlaybackBarProps): ReactElement {
   const { showing, togglePlaying, change } = controls;
+  const { width, fontScale } = useWindowDimensions();
   const words = strings.preview;
   return (
     <View style={styles.bar}>
@@ -53,10 +56,16 @@ export function PlaybackBar({ playMode, controls }: PlaybackBarProps): ReactElem
           {words.fps(showing.fps)}
         </UiText>
       </View>
-      <View style={styles.half}>
+      <View
+        style={[
+          styles.half,
+          { flexBasis: Math.min(width, NAMES_WIDTH * fontScale) - 2 * space.sm },
+        ]}
+      >
         <SegmentedChoice
           label={words.direction}
           segments={MODES}
+          iconsOnly={width < NAMES_WIDTH * fontScale}
           value={playMode}
           onChange={(chosen) => change({ playMode: chosen })}
           style={styles.grow}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../config/theme';
+import { colors, space } from '../../config/theme';
 import { usePreviewControls } from '../../hooks/usePreviewControls';
 import type { Size } from '../../types/geometry';
 import type { Project } from '../../types/project';
@@ -10,9 +10,11 @@ import { ProjectedPaper } from './ProjectedPaper';
 
 interface PlayerProps {
   project: Project;
+  /** Lies in the top corner, beside the picture. */
+  corner: ReactNode;
 }
 
-export function Player({ project }: PlayerProps): ReactElement {
+export function Player({ project, corner }: PlayerProps): ReactElement {
   const controls = usePreviewControls(project);
   const [area, setArea] = useState<Size | null>(null);
   return (
@@ -23,6 +25,7 @@ export function Player({ project }: PlayerProps): ReactElement {
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
       >
         {area && <ProjectedPaper project={project} area={area} showing={controls.showing} />}
+        <View style={styles.corner}>{corner}</View>
       </View>
       <PlaybackBar playMode={project.playMode} controls={controls} />
     </>
@@ -31,4 +34,5 @@ export function Player({ project }: PlayerProps): ReactElement {
 
 const styles = StyleSheet.create({
   area: { flex: 1, backgroundColor: colors.desk },
+  corner: { position: 'absolute', top: space.xs, start: space.xs },
 });

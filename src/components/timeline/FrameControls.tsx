@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
 import { useCurrentFrame } from '../../hooks/useCurrentFrame';
+import { useEditorLayout } from '../../hooks/useEditorLayout';
 import type { FrameActions } from '../../hooks/useFrameActions';
 import { strings } from '../../i18n';
 import { Icon } from '../Icon';
@@ -16,10 +17,11 @@ interface FrameControlsProps {
 
 export function FrameControls({ actions, onHold }: FrameControlsProps): ReactElement {
   const { index, count, hold, wiggle, flip, setTiming } = useCurrentFrame();
+  const { low } = useEditorLayout();
   const words = strings.timeline;
   const alone = count < 2;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, low && styles.twoColumns]}>
       <IconButton
         icon="play-skip-back-outline"
         label={words.previous}
@@ -34,7 +36,7 @@ export function FrameControls({ actions, onHold }: FrameControlsProps): ReactEle
         disabled={alone}
         onPress={() => flip(1)}
       />
-      <View style={styles.status}>
+      <View style={[styles.status, low && styles.ownRow]}>
         {actions.canUndoRemove ? (
           <Tappable
             label={words.undoDeleteLabel}
@@ -88,8 +90,18 @@ export function FrameControls({ actions, onHold }: FrameControlsProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  status: { flexGrow: 1, width: sizes.target + space.xs },
+  twoColumns: { flexWrap: 'wrap' },
+  status: {
+    flexGrow: 1,
+    width: sizes.target + space.xs,
+    height: sizes.target,
+    justifyContent: 'center',
+  },
+  ownRow: { width: '100%' },
   undo: {
+    width: '100%',
+    maxWidth: 2 * sizes.target,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.button,

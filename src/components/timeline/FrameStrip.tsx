@@ -4,17 +4,23 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useFrameStrip } from '../../hooks/useFrameStrip';
 import { shiftOf, SLOT } from '../../utils/stripGeometry';
 import { FrameThumbnail } from './FrameThumbnail';
+import { LiftedFrame } from './LiftedFrame';
 
-export function FrameStrip(): ReactElement {
-  const { frameIds, drag, gesture, viewProps, listRef, listProps } = useFrameStrip();
+interface FrameStripProps {
+  vertical: boolean;
+}
+
+export function FrameStrip({ vertical }: FrameStripProps): ReactElement {
+  const { frameIds, drag, handAt, gesture, viewProps, listRef, listProps } =
+    useFrameStrip(vertical);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
-      <View {...viewProps} collapsable={false} style={styles.strip}>
+    <GestureDetector gesture={gesture} touchAction={vertical ? 'pan-y' : 'pan-x'}>
+      <View {...viewProps} collapsable={false} style={vertical ? styles.column : styles.row}>
         <FlatList
           {...listProps}
           ref={listRef}
           testID="timeline-strip"
-          horizontal
+          horizontal={!vertical}
           data={frameIds}
           extraData={drag}
           removeClippedSubviews={false}
@@ -24,20 +30,31 @@ export function FrameStrip(): ReactElement {
           windowSize={5}
           scrollEventThrottle={16}
           showsHorizontalScrollIndicator={false}
+          showsVerticalScrollIndicator={false}
           renderItem={({ item, index }) => (
             <FrameThumbnail
               frameId={item}
               index={index}
               shift={drag ? shiftOf(index, drag.from, drag.to) : 0}
               lifted={index === drag?.from}
+              vertical={vertical}
             />
           )}
         />
+        {drag && (
+          <LiftedFrame
+            frameId={frameIds[drag.from]}
+            number={drag.to + 1}
+            handAt={handAt}
+            vertical={vertical}
+          />
+        )}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, height: SLOT },
+  row: { flex: 1, height: SLOT },
+  column: { width: SLOT },
 });

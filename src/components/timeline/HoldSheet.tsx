@@ -25,12 +25,15 @@ export function HoldSheet({ onClose }: HoldSheetProps): ReactElement {
   };
   return (
     <Sheet title={strings.timeline.hold} testID="hold-panel" onClose={onClose}>
-      <UiText color="textSecondary">{strings.timeline.holdHint}</UiText>
+      <UiText variant="small" color="textSecondary">
+        {strings.timeline.holdHint}
+      </UiText>
       {ROWS.map((row) => (
         <SegmentedChoice
           key={row[0].value}
           label={strings.timeline.hold}
           segments={row}
+          even
           value={hold}
           onChange={choose}
         />

@@ -1,49 +1,64 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../config/theme';
+import { colors, sizes, space } from '../../config/theme';
 import { useEditorLayout } from '../../hooks/useEditorLayout';
-import { useFrameActions } from '../../hooks/useFrameActions';
+import type { FrameActions } from '../../hooks/useFrameActions';
 import { strings } from '../../i18n';
+import { SLOT } from '../../utils/stripGeometry';
 import { IconButton } from '../IconButton';
 import { FrameControls } from './FrameControls';
 import { FrameStrip } from './FrameStrip';
 
 interface TimelineProps {
+  actions: FrameActions;
   onHold: () => void;
 }
 
-export function Timeline({ onHold }: TimelineProps): ReactElement {
-  const { wide } = useEditorLayout();
-  const actions = useFrameActions();
-  return (
-    <View style={[styles.timeline, wide && styles.oneRow]}>
-      <View style={[styles.strip, wide && styles.grow]}>
-        <FrameStrip />
-        <IconButton
-          icon="add"
-          label={strings.timeline.add}
-          testID="timeline-add"
-          prominent
-          onPress={actions.add}
-          style={styles.add}
-        />
+/** Two rows under the paper, one on a wide screen, and a rail on a phone held sideways. */
+export function Timeline({ actions, onHold }: TimelineProps): ReactElement {
+  const { wide, low, leftHanded } = useEditorLayout();
+  const controls = <FrameControls actions={actions} onHold={onHold} />;
+  const add = (
+    <IconButton
+      icon="add"
+      label={strings.timeline.add}
+      testID="timeline-add"
+      prominent
+      onPress={actions.add}
+      style={styles.add}
+    />
+  );
+
+  if (low) {
+    return (
+      <View style={[styles.timeline, leftHanded ? styles.railMirrored : styles.rail]}>
+        <View style={styles.railControls}>
+          {controls}
+          {add}
+        </View>
+        <FrameStrip vertical />
       </View>
-      <FrameControls actions={actions} onHold={onHold} />
+    );
+  }
+  return (
+    <View style={[styles.timeline, styles.bar, wide && styles.oneRow]}>
+      <View style={[styles.strip, wide && styles.grow]}>
+        <FrameStrip vertical={false} />
+        {add}
+      </View>
+      {controls}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: {
-    flexDirection: 'column-reverse',
-    gap: space.xxs,
-    padding: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.screen,
-  },
+  timeline: { gap: space.xxs, padding: space.xs, backgroundColor: colors.screen },
+  bar: { flexDirection: 'column-reverse', borderTopWidth: 1, borderColor: colors.border },
   oneRow: { flexDirection: 'row', alignItems: 'center' },
+  rail: { flexDirection: 'row' },
+  railMirrored: { flexDirection: 'row-reverse' },
+  railControls: { width: 2 * sizes.target, justifyContent: 'space-between' },
   strip: { flexDirection: 'row', gap: space.xs },
   grow: { flex: 1 },
-  add: { aspectRatio: 1, margin: space.xxs },
+  add: { minWidth: SLOT - space.xs, height: SLOT - space.xs, margin: space.xxs },
 });

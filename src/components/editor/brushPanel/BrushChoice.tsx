@@ -51,7 +51,8 @@ export function BrushChoice(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   choice: {
-    flexBasis: '22%',
+    // No fixed width, so that a name in large text moves to the next row and is not cut short.
+    minWidth: '22%',
     flexGrow: 1,
     padding: space.xxs,
     borderRadius: radii.button,
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  sample: { width: '100%', height: space.xxxl, borderRadius: radii.small },
+  sample: { height: space.xxxl, borderRadius: radii.small },
   onDark: { backgroundColor: colors.textSecondary },
 });

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PALETTES } from '../../../config/palettes';
-import { space } from '../../../config/theme';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import { strings } from '../../../i18n';
 import { colorUsed } from '../../../store/settingsSlice';
@@ -43,6 +41,26 @@ export function BrushPanel({ onClose }: BrushPanelProps): ReactElement {
       <BrushChoice />
       <SizeRow />
       <SwatchGroup {...swatches} id={FIRST_PALETTE.id} colors={FIRST_PALETTE.colors} />
+      <CommitField
+        label={strings.brushPanel.hex}
+        testID="brush-hex-input"
+        shown={color}
+        read={readHexColor}
+        problem={strings.brushPanel.notAColor}
+        onCommit={choose}
+        autoCapitalize="characters"
+        after={
+          <IconButton
+            icon="eyedrop-outline"
+            label={strings.brushPanel.eyedropper}
+            testID="brush-eyedropper"
+            onPress={() => {
+              store.dispatch(toolsChanged({ pickingColor: true }));
+              onClose();
+            }}
+          />
+        }
+      />
       {recentColors.length > 0 && (
         <SwatchGroup
           {...swatches}
@@ -52,33 +70,9 @@ export function BrushPanel({ onClose }: BrushPanelProps): ReactElement {
         />
       )}
       <HsvPicker color={color} onChange={choose} />
-      <View style={styles.row}>
-        <CommitField
-          label={strings.brushPanel.hex}
-          testID="brush-hex-input"
-          shown={color}
-          read={readHexColor}
-          problem={strings.brushPanel.notAColor}
-          onCommit={choose}
-          autoCapitalize="characters"
-        />
-        <IconButton
-          icon="eyedrop-outline"
-          label={strings.brushPanel.eyedropper}
-          testID="brush-eyedropper"
-          onPress={() => {
-            store.dispatch(toolsChanged({ pickingColor: true }));
-            onClose();
-          }}
-        />
-      </View>
       {MORE_PALETTES.map(({ id, name, colors }) => (
         <SwatchGroup {...swatches} key={id} id={id} name={name} colors={colors} />
       ))}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-});

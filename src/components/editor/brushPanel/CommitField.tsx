@@ -1,19 +1,15 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 import { TextField } from '../../TextField';
+import type { TextFieldProps } from '../../TextField';
 
-interface CommitFieldProps<Value> extends Pick<TextInputProps, 'inputMode' | 'autoCapitalize'> {
-  label: string;
-  testID: string;
+interface CommitFieldProps<Value> extends TextFieldProps {
   /** The present value. */
   shown: string;
   /** Null for text that is no value. */
   read: (typed: string) => Value | null;
   problem: string;
   onCommit: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Takes its text on Enter or on leaving it. Text that is no value stays, with the reason. */
@@ -22,7 +18,6 @@ export function CommitField<Value>({
   read,
   problem,
   onCommit,
-  style,
   ...fieldProps
 }: CommitFieldProps<Value>): ReactElement {
   const [edit, setEdit] = useState<{ over: string; typed: string; refused: boolean } | null>(null);
@@ -47,11 +42,6 @@ export function CommitField<Value>({
       autoCorrect={false}
       selectTextOnFocus
       returnKeyType="done"
-      style={style ?? styles.grow}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flex: 1 },
-});

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { BRUSH_SIZE_RANGE } from '../../../config/limits';
-import { sizes, space } from '../../../config/theme';
 import { useBrushSize } from '../../../hooks/useBrushSize';
 import { strings } from '../../../i18n';
 import { readSize } from '../../../utils/typedValues';
@@ -12,26 +10,23 @@ import { CommitField } from './CommitField';
 export function SizeRow(): ReactElement {
   const { label, size, setSize } = useBrushSize();
   return (
-    <View style={styles.row}>
-      <UiText variant="smallStrong" fixed>
-        {label}
-      </UiText>
-      <SizeSlider testID="brush-size-slider" />
-      <CommitField
-        label={label}
-        testID="brush-size-input"
-        shown={String(size)}
-        read={(typed) => readSize(typed, BRUSH_SIZE_RANGE)}
-        problem={strings.brushPanel.notASize}
-        onCommit={setSize}
-        inputMode="numeric"
-        style={styles.field}
-      />
-    </View>
+    <CommitField
+      label={label}
+      testID="brush-size-input"
+      shown={String(size)}
+      read={(typed) => readSize(typed, BRUSH_SIZE_RANGE)}
+      problem={strings.brushPanel.notASize}
+      onCommit={setSize}
+      inputMode="numeric"
+      narrow
+      before={
+        <>
+          <UiText variant="smallStrong" fixed>
+            {label}
+          </UiText>
+          <SizeSlider testID="brush-size-slider" />
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  field: { width: sizes.target + space.xxl },
-});

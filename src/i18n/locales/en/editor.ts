@@ -22,10 +22,10 @@ export const editor = {
   onion: {
     title: 'Onion skins',
     settings: 'Onion skin settings',
-    previous: 'Frames before',
-    next: 'Frames after',
+    previous: 'Before',
+    next: 'After',
     loop: 'Loop',
-    loopHint: 'The last frame shows before the first',
+    loopHint: 'Wrap from last frame to first',
   },
   text: {
     title: 'Text',

@@ -12,7 +12,7 @@ export const timeline = {
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',
   hold: 'Hold this frame',
-  holdHint: 'A frame that is held for ×2 shows twice as long.',
+  holdHint: 'At ×2 it shows for twice as long.',
   holdBadge: (hold: number): string => `×${hold}`,
   wiggle: 'Wiggle',
   wiggleHint: 'Press and hold to change every frame',
