@@ -61,22 +61,21 @@ describe('F3: a shape that is not quite closed', () => {
 
   const RECORDINGS = '../shared/strokes';
   (existsSync(RECORDINGS) ? test : test.skip).each([
-    ['finger-qd-circle-closed', 540, 540],
-    ['pen-wacom-cell', 400, 700],
-    ['finger-qd-house', 720, 850],
-    ['finger-qd-fish', 400, 560],
-    ['finger-qd-star', 540, 540],
-    ['finger-qd-square-gap', 540, 540],
-    ['pen-wacom-fast-circle', 540, 540],
-    ['finger-qd-house', 540, 280],
-    ['finger-qd-circle-gap', 540, 540],
-  ])('the recording %s holds a tap at %s, %s', (name, x, y) => {
+    ['finger-qd-circle-closed', 540, 540, [600, 100]],
+    ['pen-wacom-cell', 400, 700, [960, 130]],
+    ['finger-qd-house', 720, 850, [200, 420]],
+    ['finger-qd-fish', 400, 560, [90, 500]],
+    ['finger-qd-star', 540, 540, [480, 130]],
+    ['finger-qd-square-gap', 540, 540, [990, 970]],
+    ['pen-wacom-fast-circle', 540, 540, [90, 540]],
+    ['finger-qd-house', 540, 280, [260, 350]],
+    ['finger-qd-circle-gap', 540, 540, [170, 920]],
+  ])('the recording %s holds a tap at %s, %s', (name, x, y, farCorner) => {
     const { strokes } = JSON.parse(readFileSync(`${RECORDINGS}/${name}.json`, 'utf8'));
     for (const points of strokes)
       frame.draw(through(...points.flatMap((point) => [point.x, point.y])));
     frame.fill(x, y);
-    expect(colorsAt(x, y, 5, 5)).toEqual([RED, 'clear']);
-    expect(frame.art.fills[0].bounds.width).toBeGreaterThan(500);
+    expect(colorsAt(x, y, ...farCorner, 5, 5)).toEqual([RED, RED, 'clear']);
   });
 });
 

@@ -32,6 +32,12 @@ export function isAlike(first: number, second: number): boolean {
   return true;
 }
 
+/** The opaque pixel of a `#RRGGBB` colour. */
+export function pixelOf(color: string): number {
+  const rgb = parseInt(color.slice(1), 16);
+  return 0xff000000 | ((rgb & 255) << 16) | (rgb & 0xff00) | (rgb >> 16);
+}
+
 export function isInk(pixel: number): boolean {
   return pixel >>> 24 > TOLERANCE;
 }
@@ -59,7 +65,7 @@ export function cropMask(mask: Mask, box: Box): Mask {
   const { alpha } = mask;
   let from = indexAt(mask, box);
   for (let row = 0; row < box.height; row++, from += mask.width) {
-    alpha.copyWithin(row * box.width, from, from + box.width);
+    alpha.set(alpha.subarray(from, from + box.width), row * box.width);
   }
   return { ...box, alpha: alpha.subarray(0, box.width * box.height) };
 }

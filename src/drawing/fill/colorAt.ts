@@ -1,8 +1,8 @@
 import type { Point } from '../../types/geometry';
 import { boxOfPixel } from './boxes';
 import type { FillScene } from './FillScene';
-import { colorDistance } from './Picture';
-import { readInkColors } from './readScene';
+import { colorDistance, pixelOf } from './Picture';
+import { inkColorsOf, readInkColors } from './readScene';
 import { targetAt } from './targetAt';
 import { fillShowingAt } from './visibleFill';
 
@@ -16,19 +16,8 @@ export function colorAt(scene: FillScene, tap: Point): string | null {
   if (target === 'paper') return fillShowingAt(scene, tap, target)?.color ?? null;
 
   const [seen] = readInkColors(scene, boxOfPixel(tap)).pixels;
-  const { strokes, fills, texts } = scene.art;
-  const marks = [
-    ...strokes.filter(({ kind }) => kind !== 'eraser'),
-    ...texts,
-    ...fills.filter((fill) => fill.target === 'ink'),
-  ];
   const distanceTo = (color: string): number => colorDistance(seen, pixelOf(color));
-  return marks
-    .map(({ color }) => color)
-    .reduce((nearest, color) => (distanceTo(color) < distanceTo(nearest) ? color : nearest));
-}
-
-function pixelOf(color: string): number {
-  const rgb = parseInt(color.slice(1), 16);
-  return 0xff000000 | ((rgb & 255) << 16) | (rgb & 0xff00) | (rgb >> 16);
+  return inkColorsOf(scene.art).reduce((nearest, color) =>
+    distanceTo(color) < distanceTo(nearest) ? color : nearest,
+  );
 }

@@ -1,9 +1,11 @@
 import type { Box } from '../../types/geometry';
 import { holdsPoint } from './boxes';
+import { TILE_SHIFT } from './flood';
 import type { Region } from './flood';
 import { isBridge } from './gaps/marks';
 import { pointAt } from './Picture';
 import type { Picture } from './Picture';
+import { surroundingsOf } from './surroundings';
 
 const SOLID = 240;
 const WIDEST_CRACK = 4;
@@ -12,12 +14,9 @@ const WIDEST_CRACK = 4;
  * Where two lines meet at a narrow angle, a hairline of half-covered pixels runs on between them,
  * too dark for the flood. This adds such cracks to the region, as far as `box`.
  */
-export function seepIntoCracks(
-  ink: Picture,
-  { runEnds, rowStarts, rowEnds }: Region,
-  box: Box,
-): void {
+export function seepIntoCracks(ink: Picture, region: Region, box: Box): void {
   const { pixels, width } = ink;
+  const { runEnds, tiles, tilesAcross } = region;
   const isWalledIn = (index: number, step: number): boolean => {
     let before = 1;
     while (before <= WIDEST_CRACK && pixels[index - before * step] >>> 24 < SOLID) before++;
@@ -38,24 +37,28 @@ export function seepIntoCracks(
         if (runEnds[index] !== 0 || pixels[index] >>> 24 >= SOLID || !isCrack(index)) continue;
         if (isBridge(pixels[index]) || !holdsPoint(box, pointAt(ink, index))) continue;
         runEnds[index] = (index % width) + 1;
+        tiles[((index / width) >> TILE_SHIFT) * tilesAcross + ((index % width) >> TILE_SHIFT)] = 1;
         pending.push(index);
       }
     }
   };
 
   const twoRows = 2 * width;
-  for (let y = box.y - ink.y, last = y + box.height; y < last; y++) {
+  const touched = surroundingsOf(region, 0);
+  for (let y = region.bounds.y - ink.y, last = y + region.bounds.height; y < last; y++) {
     const row = y * width;
-    const rowEnd = row + rowEnds[y];
-    for (let start = row + rowStarts[y]; start < rowEnd; start++) {
-      while (runEnds[start] === 0) start++;
-      const end = row + runEnds[start] - 1;
-      // A crack starts only where the region is narrow one way or the other.
-      const isNarrow = end - start < 3;
-      if (isNarrow || (pixels[start - twoRows] !== 0 && pixels[start + twoRows] !== 0))
-        seepFrom(start);
-      if (pixels[end - twoRows] !== 0 && pixels[end + twoRows] !== 0) seepFrom(end);
-      start = end;
+    const stretches = touched[y >> TILE_SHIFT];
+    for (let at = 0; at < stretches.length; at += 2) {
+      const stretchEnd = row + Math.min(width, stretches[at + 1]);
+      for (let start = row + stretches[at]; start < stretchEnd; start++) {
+        if (runEnds[start] === 0) continue;
+        const end = row + runEnds[start] - 1;
+        // A crack starts only where the region is narrow one way or the other.
+        if (end - start < 3 || (pixels[start - twoRows] !== 0 && pixels[start + twoRows] !== 0))
+          seepFrom(start);
+        if (pixels[end - twoRows] !== 0 && pixels[end + twoRows] !== 0) seepFrom(end);
+        start = end;
+      }
     }
   }
 }

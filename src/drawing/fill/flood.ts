@@ -2,15 +2,18 @@ import type { Box, Point } from '../../types/geometry';
 import { indexAt, isAlike } from './Picture';
 import type { Picture } from './Picture';
 
+/** A tile is 16 pixels square. */
+export const TILE_SHIFT = 4;
+
 /** Connected pixels of a picture, as horizontal runs. */
 export interface Region {
   /** For each pixel of the picture: 0 outside the region, else the column after its run's last. */
   runEnds: Uint16Array;
   /** On the paper. */
   bounds: Box;
-  /** For each row of the picture, the region's first column and the one after its last. */
-  rowStarts: Uint16Array;
-  rowEnds: Uint16Array;
+  /** 1 for each tile of the picture that the region touches. */
+  tiles: Uint8Array;
+  tilesAcross: number;
 }
 
 /**
@@ -23,8 +26,8 @@ export function flood(picture: Picture, seed: Point, fence: Box = picture): Regi
   const { pixels, width } = picture;
   const size = pixels.length;
   const runEnds = new Uint16Array(size);
-  const rowStarts = new Uint16Array(picture.height).fill(width);
-  const rowEnds = new Uint16Array(picture.height);
+  const tilesAcross = (width >> TILE_SHIFT) + 1;
+  const tiles = new Uint8Array(tilesAcross * ((picture.height >> TILE_SHIFT) + 1));
   const seedIndex = indexAt(picture, seed);
   const color = pixels[seedIndex];
   const fenceLeft = fence.x - picture.x;
@@ -81,11 +84,14 @@ export function flood(picture: Picture, seed: Point, fence: Box = picture): Regi
           if (pixel !== color && (pixel === refused || !isAlike(pixel, color))) break;
         }
 
-        const y = row / width;
         const first = start - row;
         const afterLast = index - row;
-        if (first < rowStarts[y]) rowStarts[y] = first;
-        if (afterLast > rowEnds[y]) rowEnds[y] = afterLast;
+        const tileRow = ((row / width) >> TILE_SHIFT) * tilesAcross;
+        tiles.fill(
+          1,
+          tileRow + (first >> TILE_SHIFT),
+          tileRow + ((afterLast - 1) >> TILE_SHIFT) + 1,
+        );
         if (first < left) left = first;
         if (afterLast > right) right = afterLast;
         if (row < top) top = row;
@@ -105,5 +111,5 @@ export function flood(picture: Picture, seed: Point, fence: Box = picture): Regi
     width: right - left,
     height: (bottom - top) / width,
   };
-  return { runEnds, bounds, rowStarts, rowEnds };
+  return { runEnds, bounds, tiles, tilesAcross };
 }

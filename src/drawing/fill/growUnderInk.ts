@@ -1,6 +1,7 @@
 import type { Box } from '../../types/geometry';
+import { TILE_SHIFT } from './flood';
 import type { Region } from './flood';
-import { indexAt, TOLERANCE } from './Picture';
+import { TOLERANCE } from './Picture';
 import type { Mask, Picture } from './Picture';
 
 // Each ink pixel gets a depth: how much ink lies between it and the nearest bare paper, itself
@@ -12,18 +13,19 @@ const UNREACHED = 0xff00;
 
 /**
  * The region, grown to the middle of the ink around it and all the way under the ink within it.
- * Only `box` is looked at, which must lie inside the picture's border. Uses up `region` and
- * `scratch`, an array as long as the picture.
+ * Only ink that is `near` is followed, and only within `box`, which must lie inside the picture's
+ * border. Uses up `region` and `scratch`, an array as long as the picture.
  */
 export function growUnderInk(
   ink: Picture,
   region: Region,
   box: Box,
+  near: number[][],
   scratch: Int32Array,
 ): { mask: Mask; bounds: Box } {
   const { x, y, width, height } = ink;
   const mask = { x, y, width, height, alpha: new Uint8Array(width * height) };
-  const inkRuns = sweepDown(ink, region.runEnds, box, mask.alpha, scratch);
+  const inkRuns = sweepDown(ink, region.runEnds, box, near, mask.alpha, scratch);
   return { mask, bounds: sweepUp(ink, region, inkRuns, mask.alpha) };
 }
 
@@ -32,6 +34,7 @@ function sweepDown(
   ink: Picture,
   depths: Uint16Array,
   box: Box,
+  near: number[][],
   alpha: Uint8Array,
   runs: Int32Array,
 ): Int32Array {
@@ -40,14 +43,25 @@ function sweepDown(
   // Nothing competes from beyond the paper's edge.
   depths.fill(unreached, 0, width).fill(unreached, depths.length - width);
   let count = 0;
-  let rowStart = indexAt(ink, box);
-  for (let rows = box.height; rows > 0; rows--, rowStart += width) {
-    const row = rowStart - (box.x - ink.x);
-    const rowEnd = rowStart + box.width;
+  for (let y = box.y - ink.y, last = y + box.height; y < last; y++) {
+    const row = y * width;
+    const rowEnd = row + box.x - ink.x + box.width;
+    const stretches = near[y >> TILE_SHIFT];
     depths[row + width - 1] = unreached;
-    let depth = rowStart === row + 1 ? unreached : outside;
-    let index = rowStart;
-    while (index < rowEnd) {
+    let index = row + box.x - ink.x;
+    let depth = index === row + 1 ? unreached : outside;
+    let stretchEnd = 0;
+    for (let at = 0; index < rowEnd;) {
+      if (index >= stretchEnd) {
+        if (at === stretches.length) break;
+        if (row + stretches[at] > index) {
+          index = row + stretches[at];
+          depth = outside;
+        }
+        stretchEnd = Math.min(rowEnd, row + stretches[at + 1]);
+        at += 2;
+        continue;
+      }
       const runEnd = depths[index];
       if (runEnd !== 0) {
         alpha.fill(255, index, row + runEnd);
@@ -58,7 +72,7 @@ function sweepDown(
       let cover = pixels[index] >>> 24;
       if (cover <= tolerance) {
         index++;
-        while (index < rowEnd && (pixels[index] | depths[index]) === 0) index++;
+        while (index < stretchEnd && (pixels[index] | depths[index]) === 0) index++;
         depth = outside;
         continue;
       }

@@ -1,5 +1,5 @@
 import type { Box, Point } from '../../types/geometry';
-import { holdsPoint, widenBox } from './boxes';
+import { widenBox } from './boxes';
 import { seepIntoCracks } from './cracks';
 import { flood } from './flood';
 import { smoothBridgeEdge } from './gaps/bridgeEdge';
@@ -9,6 +9,7 @@ import { BORDER } from './gaps/marks';
 import { growUnderInk } from './growUnderInk';
 import { cropMask, drawBorder, indexAt, isInk, pointAt } from './Picture';
 import type { Mask, Picture } from './Picture';
+import { surroundingsOf } from './surroundings';
 
 /** Partly covered pixels lie this far beyond the wholly covered ones. */
 const SOFT_EDGE = 2;
@@ -48,10 +49,8 @@ export function paperMask(view: PaperView, tap: Point): Mask | null {
 
   const box = widenBox(region.bounds, thickestLine, widenBox(ink, -1));
   seepIntoCracks(ink, region, box);
-  const { mask, bounds } = growUnderInk(ink, region, box, colors.pixels);
-  for (const bridge of bridges) {
-    if (holdsPoint(box, bridge.from) || holdsPoint(box, bridge.to))
-      smoothBridgeEdge(ink, mask, bridge);
-  }
+  const near = surroundingsOf(region, thickestLine);
+  const { mask, bounds } = growUnderInk(ink, region, box, near, colors.pixels);
+  for (const bridge of bridges) smoothBridgeEdge(ink, mask, bridge);
   return cropMask(mask, widenBox(bounds, SOFT_EDGE, box));
 }

@@ -1,9 +1,11 @@
 import { AlphaType, BlendMode, ColorType, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas } from '@shopify/react-native-skia';
+import type { FrameArt } from '../../types/frame';
 import type { Box } from '../../types/geometry';
+import { layerItems } from '../render/layers';
 import { makeSurface } from '../render/pixels';
 import type { FillScene } from './FillScene';
-import { TOLERANCE } from './Picture';
+import { colorDistance, pixelOf, TOLERANCE } from './Picture';
 import type { Picture } from './Picture';
 
 /** A picture is drawn this many rows at a time, so that reading a frame does not take two. */
@@ -69,20 +71,32 @@ export function readLayer(scene: FillScene, layer: 'fills' | 'lines' | 'walls', 
 }
 
 /**
- * The fills under the solid ink, which is tinted to stand out from `tapped`. Fills are opaque but
- * for their antialiased rims, and those count as bare paper, so that the next fill leaves no seam.
+ * The fills under the solid ink, which stands out from `tapped`. Filters are slow on the web, so
+ * each is used only where it matters.
  */
 export function readPaperColors(scene: FillScene, box: Box, tapped: number): Picture {
+  const isBare = tapped >>> 24 < 255;
+  // A fill has an antialiased rim. Counting it as bare leaves no seam beside the next fill.
+  const hasRims = isBare && scene.art.fills.some(({ target }) => target === 'paper');
+  const inkBlendsIn =
+    !isBare && inkColorsOf(scene.art).some((color) => colorDistance(pixelOf(color), tapped) < 128);
   const unlike = [0, 8, 16].map((shift) => (((tapped >> shift) & 255) < 128 ? 1 : 0));
-  const hasFills = scene.art.fills.some(({ target }) => target === 'paper');
   return readPicture(box, AlphaType.Premul, (canvas) => {
-    if (!hasFills) return scene.drawLayer(canvas, 'walls');
-    drawWithAlpha(canvas, 255, -253, () => scene.drawLayer(canvas, 'fills'));
+    if (hasRims) drawWithAlpha(canvas, 255, -253, () => scene.drawLayer(canvas, 'fills'));
+    else scene.drawLayer(canvas, 'fills');
+    if (!inkBlendsIn) return scene.drawLayer(canvas, 'walls');
     canvas.saveLayer();
     scene.drawLayer(canvas, 'walls');
     canvas.drawColor(Float32Array.of(...unlike, 1), BlendMode.SrcIn);
     canvas.restore();
   });
+}
+
+export function inkColorsOf(art: FrameArt): string[] {
+  const marks = layerItems(art, 'lines').filter(
+    (item) => !('kind' in item && item.kind === 'eraser'),
+  );
+  return [...new Set(marks.map(({ color }) => color))];
 }
 
 /** Each line's own colour: opaque wherever it is solid, and fainter in its soft edge. */

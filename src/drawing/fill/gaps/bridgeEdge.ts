@@ -1,6 +1,5 @@
 import { clamp } from '../../../utils/numbers';
-import { holdsPoint } from '../boxes';
-import { indexAt, isInk, pointAt } from '../Picture';
+import { isInk, pointAt } from '../Picture';
 import type { Mask, Picture } from '../Picture';
 import { sideOf } from './bridges';
 import type { Bridge } from './bridges';
@@ -10,6 +9,7 @@ import { isBridge } from './marks';
 const OVERLAP = 0.8;
 /** Coverage falls over this many pixels. A narrower ramp would come out wavy when enlarged. */
 const RAMP = 1.8;
+/** How far to either side of a bridge the mask is asked which side is filled. */
 const PROBE = 2.5;
 
 /** Replaces the stair steps that a bridge left in a mask with a straight antialiased edge. */
@@ -18,13 +18,11 @@ export function smoothBridgeEdge(ink: Picture, mask: Mask, bridge: Bridge): void
   const length = Math.hypot(to.x - from.x, to.y - from.y);
   const normal = { x: (from.y - to.y) / length, y: (to.x - from.x) / length };
   const step = Math.abs(normal.x) > Math.abs(normal.y) ? 1 : ink.width;
+  const probe = Math.round(normal.y * PROBE) * ink.width + Math.round(normal.x * PROBE);
   const covers = new Map<number, number>();
   for (const middle of span) {
-    const { x, y } = pointAt(ink, middle);
-    const [isAhead, isBehind] = [PROBE, -PROBE].map((distance) => {
-      const probe = { x: x + normal.x * distance, y: y + normal.y * distance };
-      return holdsPoint(mask, probe) && mask.alpha[indexAt(mask, probe)] === 255;
-    });
+    const isAhead = mask.alpha[middle + probe] === 255;
+    const isBehind = mask.alpha[middle - probe] === 255;
     if (isAhead === isBehind) continue;
     for (let index = middle - 2 * step; index <= middle + 2 * step; index += step) {
       const pixel = ink.pixels[index];

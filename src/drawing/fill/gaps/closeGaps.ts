@@ -13,7 +13,7 @@ import type { Room } from './rooms';
  * triangle's side is about a third of its width as a room. The plainest pockets go first, so that
  * the rooms they were cut from are whole again before being judged.
  */
-const POCKET_RATIOS = [4, 2, 1, 0.7, 0.5, 1 / 3];
+const POCKET_RATIOS = [3, 1.2, 0.6, 1 / 3];
 /** All of a shape's openings together, against its width. */
 const MOST_OPENNESS = 0.7;
 

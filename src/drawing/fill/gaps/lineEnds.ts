@@ -21,7 +21,8 @@ export interface LineEnd extends Point {
 /** A line, or what an eraser left of one, with those of its ends that lie in the picture. */
 export interface Piece {
   ends: LineEnd[];
-  length: number;
+  /** The diagonal of its bounds, which is small for a scribbled dot however long its path. */
+  extent: number;
 }
 
 const STEP = 2;
@@ -53,19 +54,22 @@ export function findPieces(ink: Picture, lines: Line[]): Piece[] {
     const paths = mayBeCut ? drawnStretches(stepsAlong(path, 1, Infinity), isDrawn) : [path];
     return paths.map((piece) => ({
       ends: [...endOf(piece, 1, reach), ...endOf(piece, -1, reach)],
-      length: lengthOf(piece),
+      extent: extentOf(piece),
     }));
   });
 }
 
-function lengthOf(path: Point[]): number {
-  let length = 0;
+function extentOf(path: Point[]): number {
+  let { x: left, y: top } = path[0];
+  let [right, bottom] = [left, top];
   for (let index = 1; index < path.length; index++) {
-    const dx = path[index].x - path[index - 1].x;
-    const dy = path[index].y - path[index - 1].y;
-    length += Math.sqrt(dx * dx + dy * dy);
+    const { x, y } = path[index];
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
   }
-  return length;
+  return Math.hypot(right - left, bottom - top);
 }
 
 /** Up to `count` evenly spaced points, from the path's start (1) or back from its end (-1). */

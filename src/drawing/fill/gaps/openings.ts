@@ -15,7 +15,7 @@ const WIDEST_GAP_AT_EDGE = 24;
 /** A break this small closes even where neither side looks like a loose end. */
 export const SMALL_BREAK = 12;
 
-/** A line that touches nothing is a whisker, not a wall, across a gap above this share of its length. */
+/** No line closes a gap wider than itself, and one that touches nothing only this share of that. */
 const WHISKER_RANGE = 0.4;
 
 const STRAIGHT_AHEAD = Math.cos(Math.PI / 3);
@@ -59,12 +59,10 @@ export function findOpenings(ink: Picture, pieces: Piece[]): Opening[] {
   return openings;
 }
 
-function searchersOf(ink: Picture, { ends, length }: Piece): Searcher[] {
+function searchersOf(ink: Picture, { ends, extent }: Piece): Searcher[] {
   const outlooks = ends.map((end) => outlookOf(ink, end));
   const isAdrift = outlooks.length === 2 && outlooks.every((rays) => rays.length > 0);
-  const looseRange = isAdrift
-    ? clamp(length * WHISKER_RANGE, SMALL_BREAK, SEARCH_RANGE)
-    : SEARCH_RANGE;
+  const looseRange = clamp(extent * (isAdrift ? WHISKER_RANGE : 1), SMALL_BREAK, SEARCH_RANGE);
   return ends.map(({ x, y, heading, reach }, index) => {
     const rays = outlooks[index];
     return {
@@ -81,17 +79,22 @@ function searchersOf(ink: Picture, { ends, length }: Piece): Searcher[] {
 
 function pairUp(ink: Picture, from: Searcher, to: Searcher, openings: Opening[]): void {
   const range = Math.max(from.range, to.range);
-  const distance = Math.hypot(to.x - from.x, to.y - from.y);
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const distance = Math.sqrt(dx * dx + dy * dy);
   if (distance <= 1 || distance > range + from.reach + to.reach) return;
-  const way = { x: (to.x - from.x) / distance, y: (to.y - from.y) / distance };
+  const way = { x: dx / distance, y: dy / distance };
   const back = { x: -way.x, y: -way.y };
+  const fromAim = cosine(way, from.heading);
+  const toAim = cosine(back, to.heading);
+  // Ends that have passed each other each meet the other's side, which rays find.
+  if (distance > SMALL_BREAK && fromAim + toAim < -0.5) return;
   const exit = march(ink, from, way, 1, distance, true);
   const hit = march(ink, from, way, exit, distance, false);
   if (exit >= distance || hit - exit > range) return;
   const crossesOtherInk = march(ink, from, way, hit, distance, true) < distance - 1;
   if (crossesOtherInk) return;
-  const continuesLine =
-    cosine(way, from.heading) > STRAIGHT_AHEAD && cosine(back, to.heading) > STRAIGHT_AHEAD;
+  const continuesLine = Math.min(fromAim, toAim) > STRAIGHT_AHEAD;
   openings.push({ from, to, width: hit - exit, continuesLine });
   from.partners.push({ way, distance: distance - 2 * to.reach - 4 });
   to.partners.push({ way: back, distance: distance - 2 * from.reach - 4 });

@@ -49,9 +49,12 @@ export interface Ray {
 /** The rays that lead away from a loose end, in turning order; none if the end is not loose. */
 export function outlookOf(ink: Picture, end: LineEnd): Ray[] {
   const cap = Math.ceil(2 * end.reach + 3);
-  const exits = DIRECTIONS.map((way) => march(ink, end, way, 1, cap, true));
   const attached: number[] = [];
-  for (let ray = 0; ray < RAYS; ray++) if (exits[ray] >= cap) attached.push(ray);
+  const exits: number[] = [];
+  for (let ray = 0; ray < RAYS; ray++) {
+    exits.push(march(ink, end, DIRECTIONS[ray], 1, cap, true));
+    if (exits[ray] >= cap && attached.push(ray) > MOST_ATTACHED_RAYS) return [];
+  }
   if (attached.length === 0) {
     const behind = Math.atan2(-end.heading.y, -end.heading.x) / (2 * Math.PI);
     attached.push((Math.round(behind * RAYS) + RAYS) % RAYS);

@@ -3,10 +3,13 @@ import type { Picture } from '../Picture';
 import type { Bridge } from './bridges';
 import { BRIDGE_MIDDLE, MARK_BITS, numberOf } from './marks';
 
+/** The integrals of 1, x, y, x², xy and y² over an area, which is negative around an island. */
+const MOMENTS = ['area', 'x', 'y', 'xx', 'xy', 'yy'] as const;
+type Moments = Record<(typeof MOMENTS)[number], number>;
+
 /** A stretch of paper that ink and bridges enclose, known only by its area and moments. */
 export interface Room {
-  /** The integrals of 1, x, y, x², xy and y² over it. The area is negative around an island. */
-  moments: number[];
+  moments: Moments;
   /** The narrow way: a circle's diameter, about a square's side or a band's width. */
   width: number;
   mergedInto?: Room;
@@ -18,12 +21,12 @@ export function findRooms(ink: Picture, bridges: Bridge[]): Room[][] {
   bridges.forEach(({ crossing }, number) => {
     crossing?.sides.forEach((start, side) => {
       if (rooms[number][side]) return;
-      const room: Room = { moments: [], width: 0 };
-      room.moments = walkOutline(ink, start, crossing.middle, (met, beside) => {
-        const metSide = bridges[met].crossing?.sides.indexOf(beside) ?? -1;
-        if (metSide >= 0) rooms[met][metSide] = room;
+      const met: { other: number; otherSide: number }[] = [];
+      const moments = walkOutline(ink, start, crossing.middle, (other, beside) => {
+        met.push({ other, otherSide: bridges[other].crossing?.sides.indexOf(beside) ?? -1 });
       });
-      room.width = widthOf(room.moments);
+      const room = { moments, width: widthOf(moments) };
+      for (const { other, otherSide } of met) if (otherSide >= 0) rooms[other][otherSide] = room;
     });
   });
   return rooms;
@@ -35,7 +38,7 @@ function walkOutline(
   start: number,
   firstWall: number,
   onBridge: (number: number, beside: number) => void,
-): number[] {
+): Moments {
   const [tolerance, markBits, middle] = [TOLERANCE, MARK_BITS, BRIDGE_MIDDLE];
   const startLeft = firstWall - start;
   let left = startLeft;
@@ -79,10 +82,10 @@ function walkOutline(
       wall = pixels[index + left];
     }
   } while (index !== start || left !== startLeft);
-  return [area, sumX / 2, sumY, sumXX / 3, sumXY / 2, sumYY];
+  return { area, x: sumX / 2, y: sumY, xx: sumXX / 3, xy: sumXY / 2, yy: sumYY };
 }
 
-function widthOf([area, x, y, xx, xy, yy]: number[]): number {
+function widthOf({ area, x, y, xx, xy, yy }: Moments): number {
   if (area < 0) return Infinity;
   const varianceX = xx / area - (x / area) ** 2;
   const varianceY = yy / area - (y / area) ** 2;
@@ -103,9 +106,12 @@ export function wholeRoom(part: Room): Room {
 }
 
 export function mergeRooms(first: Room, second: Room): void {
-  const [kept, absorbed] = second.moments[0] < 0 ? [second, first] : [first, second];
-  absorbed.mergedInto = kept;
-  if (kept.moments[0] < 0) return;
-  kept.moments = kept.moments.map((moment, index) => moment + absorbed.moments[index]);
-  kept.width = widthOf(kept.moments);
+  if (second.width === Infinity) {
+    first.mergedInto = second;
+    return;
+  }
+  second.mergedInto = first;
+  if (first.width === Infinity) return;
+  MOMENTS.forEach((name) => (first.moments[name] += second.moments[name]));
+  first.width = widthOf(first.moments);
 }
