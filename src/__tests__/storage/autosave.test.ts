@@ -204,9 +204,11 @@ test('a trace photo is copied with its project, and goes when it is replaced', a
     );
     await app.session.saveNow();
   };
-  await usePhoto('trace/first.png');
-  await usePhoto('trace/second.png');
-  expect(disk.find('/trace/')).toEqual([expect.stringContaining('second.png')]);
+  await usePhoto('trace-first.png');
+  await usePhoto('trace-second.png');
+  expect(disk.find('/trace-')).toEqual([expect.stringContaining('second.png')]);
+  await app.session.writeAsset('trace-unused.png', Uint8Array.of(4));
   await app.workspace.open(await app.workspace.duplicate(projectId, 'Copy'));
-  expect([...(await app.session.readAsset('trace/second.png'))]).toEqual([1, 2, 3]);
+  expect(disk.find('unused')).toEqual([]);
+  expect([...(await app.session.readAsset('trace-second.png'))]).toEqual([1, 2, 3]);
 });

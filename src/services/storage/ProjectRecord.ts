@@ -75,8 +75,7 @@ export class ProjectRecord {
 
   async read(frameId: string, beforeParsing?: () => Promise<void>): Promise<LoadedFrame> {
     const revision = this.savedRevision(frameId);
-    const address = { frameId, revision, paper: this.saved };
-    const frame = await readFrame(this.folder, address, beforeParsing);
+    const frame = await readFrame(this.folder, { frameId, revision }, beforeParsing);
     if (revision !== this.savedRevision(frameId)) return this.read(frameId, beforeParsing);
     // The blank that stands for a damaged frame counts as saved too, so it is never written.
     drawingRevisions.set(frame.drawing, revision);
@@ -131,7 +130,7 @@ export class ProjectRecord {
 
   /** Removes the files of deleted frames, stale caches and whatever a cut-off save left. */
   async sweep(): Promise<void> {
-    const { frameOrder, frameRevisions } = this.saved;
+    const { frameOrder, frameRevisions, trace } = this.saved;
     const frames = new Set(frameOrder);
     const wanted = new Set(
       frameOrder.flatMap((id, index) => [
@@ -148,5 +147,7 @@ export class ProjectRecord {
       const isWanted = folder === paths.MASKS_FOLDER ? isWantedMask : wanted.has.bind(wanted);
       await this.folder.discard(found.filter((path) => !isWanted(path)));
     }
+    const photos = (await this.folder.list('')).filter((name) => name.endsWith('.png'));
+    await this.folder.discard(photos.filter((name) => name !== trace?.imagePath));
   }
 }

@@ -6,9 +6,10 @@ import type { Steps } from '../../utils/steps';
 import { cachePath, storedMaskPath } from './paths';
 import * as stored from './storedJson';
 
-// Zoomed out on a wide screen, a stroke can run some thousands of pixels off the paper.
+// The limits are wider than the editor's, so that they refuse only the absurd and never a drawing.
 const FARTHEST = 100_000;
-const LARGEST_MASK_SIDE = 4096;
+const LEEWAY = 4;
+export const LARGEST_MASK_SIDE = 2560;
 const UNITS_PER_CHARACTER = 50;
 
 const isPlace = stored.within({ min: -FARTHEST, max: FARTHEST });
@@ -24,17 +25,17 @@ function isPoint(value: unknown): boolean {
     Math.abs(point.x) <= FARTHEST &&
     Math.abs(point.y) <= FARTHEST &&
     point.pressure >= 0 &&
-    point.pressure <= 1
+    point.pressure <= LEEWAY
   );
 }
 
-const markFields = { id: stored.isId, order: stored.isNumber, color: stored.isColor };
+const markFields = { id: stored.textUpTo(MAX_TEXT_LENGTH), order: stored.isNumber, color: stored.isColor };
 
 const hasStrokeFields = stored.objectWith<Stroke>({
   ...markFields,
   kind: stored.oneOf(['brush', 'eraser', ...SHAPE_KINDS]),
   brushStyle: stored.orNull(stored.oneOf(BRUSH_STYLES)),
-  size: stored.within({ min: 0, max: BRUSH_SIZE_RANGE.max }),
+  size: stored.within({ min: 0, max: BRUSH_SIZE_RANGE.max * LEEWAY }),
   points: stored.listOf(isPoint, { min: 1 }),
   closed: stored.isFlag,
 });
@@ -60,7 +61,7 @@ const isText = stored.objectWith<TextItem>({
   x: isPlace,
   y: isPlace,
   rotation: stored.isNumber,
-  fontSize: stored.within(FONT_SIZE_RANGE),
+  fontSize: stored.within({ min: 1, max: FONT_SIZE_RANGE.max * LEEWAY }),
 });
 
 const isDrawing = stored.objectWith<FrameDrawing>({

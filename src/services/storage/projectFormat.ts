@@ -3,7 +3,6 @@ import {
   HOLD_RANGE,
   ONION_DEPTH_RANGE,
   PAPER_SIZES,
-  TRACE_OPACITY_RANGE,
 } from '../../config/limits';
 import type { FrameTiming } from '../../types/frame';
 import { ASPECTS, PLAY_MODES } from '../../types/project';
@@ -30,7 +29,7 @@ const isTiming = stored.objectWith<FrameTiming>({
 const isTrace = stored.objectWith<TraceUnderlay>({
   projectId: stored.isId,
   imagePath: stored.isPngPath,
-  opacity: stored.within(TRACE_OPACITY_RANGE),
+  opacity: stored.within({ min: 0, max: 1 }),
   transform: stored.objectWith<TraceUnderlay['transform']>({
     x: stored.isNumber,
     y: stored.isNumber,

@@ -1,7 +1,6 @@
 import { newDrawing } from '../../animation/frames';
 import type { FrameDrawing, FrameProblem } from '../../types/frame';
-import type { Size } from '../../types/geometry';
-import { parseFrame } from './frameFormat';
+import { LARGEST_MASK_SIDE, parseFrame } from './frameFormat';
 import { framePath } from './paths';
 import { isWholePng } from './png';
 import type { ProjectFolder } from './ProjectFolder';
@@ -16,13 +15,12 @@ export interface LoadedFrame {
 export interface FrameAddress {
   frameId: string;
   revision: string;
-  paper: Size;
 }
 
 /** Never fails: what can't be read is left out and named as the problem. */
 export async function readFrame(
   folder: ProjectFolder,
-  { frameId, revision, paper }: FrameAddress,
+  { frameId, revision }: FrameAddress,
   beforeParsing?: () => Promise<void>,
 ): Promise<LoadedFrame> {
   const masks = new Map<string, Uint8Array>();
@@ -38,7 +36,7 @@ export async function readFrame(
   await Promise.all(
     paths.map(async (path) => {
       const bytes = await folder.readBytes(path).catch(() => null);
-      if (isWholePng(bytes, paper)) masks.set(path, bytes);
+      if (isWholePng(bytes, LARGEST_MASK_SIDE)) masks.set(path, bytes);
     }),
   );
   return { drawing, masks, problem: masks.size < paths.length ? 'missingFill' : null };

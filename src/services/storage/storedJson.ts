@@ -18,8 +18,9 @@ const matching =
   (value) =>
     typeof value === 'string' && pattern.test(value);
 
-/** Safe as part of a file name. */
-export const isId = matching(NAME);
+/** Safe as part of a file name, and as the key of an object. */
+export const isId: Check = (value) =>
+  typeof value === 'string' && NAME.test(value) && !(value in Object.prototype);
 export const isColor = matching(COLOR);
 /** Cannot lead out of the project's folder. */
 export const isPngPath = matching(PNG_PATH);

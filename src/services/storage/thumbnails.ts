@@ -32,7 +32,7 @@ export async function readThumbnail(
   path: string,
 ): Promise<Uint8Array | null> {
   const png = await folder.readBytes(path).catch(() => null);
-  return isWholePng(png, { width: LONG_SIDE, height: LONG_SIDE }) ? png : null;
+  return isWholePng(png, LONG_SIDE) ? png : null;
 }
 
 /** A cache that can't be written is only drawn again. */
@@ -98,7 +98,7 @@ export async function coverUri(
   const cached = await readThumbnail(folder, path);
   if (cached) return thumbnailUri(cached);
 
-  const frame = await readFrame(folder, { frameId, revision, paper: project });
+  const frame = await readFrame(folder, { frameId, revision });
   const masks = new MaskLibrary();
   frame.masks.forEach((bytes, maskPath) => masks.add(maskPath, bytes));
   const png = await runInSlices(drawThumbnail(project, frame.drawing, masks), signal);
