@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { build } from 'esbuild';
+import { FILE_STORE_CONTRACT } from '../src/__tests__/storage/fileStoreContract';
+import {
+  chooseBrush,
+  drawFrames,
+  expect,
+  expectOnPaper,
+  press,
+  reopen,
+  rowOfFrame,
+  startDrawing,
+  test,
+} from './helpers/app';
+import { handsOn, lineOf } from './helpers/hands';
+
+const FRAMES = [0, 1, 2];
+
+async function picturesOfFrames(page: Page) {
+  await press(page, 'editor-onion');
+  const pictures: string[] = [];
+  for (const frame of FRAMES) {
+    await page.getByTestId('timeline-frame').nth(frame).click();
+    await expectOnPaper(
+      page,
+      FRAMES.map((row) => [540, rowOfFrame(row), row === frame ? 'black' : 'white']),
+    );
+    const clip = (await page.getByTestId('editor-paper').boundingBox())!;
+    pictures.push((await page.screenshot({ clip })).toString('base64'));
+  }
+  return pictures;
+}
+
+test('three frames are drawn, played, and unchanged after a reload', async ({ page }) => {
+  await drawFrames(page, await startDrawing(page), FRAMES.length);
+  await press(page, 'editor-preview', 'preview-back');
+  const before = await picturesOfFrames(page);
+  await reopen(page);
+  await expect(page.getByTestId('timeline-frame')).toHaveCount(FRAMES.length);
+  expect(await picturesOfFrames(page)).toEqual(before);
+});
+
+test('a stroke and a fill survive a reload that comes before the autosave', async ({ page }) => {
+  const hands = await startDrawing(page);
+  await hands.draw(lineOf([200, 300], [880, 300], 0.9, 2));
+  await chooseBrush(page, { color: '#FF0000' });
+  await press(page, 'editor-tool-fill');
+  await hands.tap([540, 700]);
+  await reopen(page);
+  await expectOnPaper(page, [
+    [540, 300, 'black'],
+    [540, 700, 'red'],
+  ]);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('unsaved');
+});
+
+test("two tabs can't overwrite each other's work", async ({ page, context }) => {
+  const hands = await startDrawing(page);
+  await hands.draw(lineOf([200, 300], [880, 300], 0.9, 2));
+
+  const other = await context.newPage();
+  await other.goto('/');
+  await press(other, 'gallery-project');
+  await expect(other.getByTestId('gallery-problem')).toContainText('open in another tab');
+  await press(other, 'gallery-more', 'gallery-delete', 'dialog-confirm');
+  await expect(other.getByTestId('gallery-problem')).toContainText('open in another tab');
+
+  await page.bringToFront();
+  await hands.draw(lineOf([200, 500], [880, 500], 0.9, 2));
+  await press(page, 'editor-back');
+  await other.bringToFront();
+  await expect(async () => {
+    await press(other, 'gallery-project');
+    await other.getByTestId('editor-paper').waitFor({ timeout: 5000 });
+  }).toPass();
+  await (await handsOn(other)).draw(lineOf([200, 700], [880, 700], 0.9, 2));
+  await other.close({ runBeforeUnload: true });
+
+  await page.bringToFront();
+  await press(page, 'gallery-project');
+  await expectOnPaper(
+    page,
+    [300, 500, 700].map((row) => [540, row, 'black']),
+  );
+});
+
+test("the browser's file store keeps the same contract as the phone's", async ({ page }) => {
+  const { outputFiles } = await build({
+    stdin: {
+      resolveDir: process.cwd(),
+      contents: `
+        import { FILE_STORE_CONTRACT } from './src/__tests__/storage/fileStoreContract';
+        import { createDeviceFiles } from './src/services/storage/deviceFiles.web';
+        window.observe = (rule) => FILE_STORE_CONTRACT[rule].observe(createDeviceFiles());`,
+    },
+    bundle: true,
+    write: false,
+  });
+  // A page of the same origin that does not start the app.
+  await page.goto('/metadata.json');
+  await page.evaluate(outputFiles[0].text);
+  for (const [rule, { expected }] of Object.entries(FILE_STORE_CONTRACT)) {
+    expect(await page.evaluate(`observe(${JSON.stringify(rule)})`), rule).toEqual(expected);
+  }
+});
