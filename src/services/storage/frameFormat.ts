@@ -29,7 +29,11 @@ function isPoint(value: unknown): boolean {
   );
 }
 
-const markFields = { id: stored.textUpTo(MAX_TEXT_LENGTH), order: stored.isNumber, color: stored.isColor };
+const markFields = {
+  id: stored.textUpTo(MAX_TEXT_LENGTH),
+  order: stored.isNumber,
+  color: stored.isColor,
+};
 
 const hasStrokeFields = stored.objectWith<Stroke>({
   ...markFields,

@@ -1,9 +1,4 @@
-import {
-  FPS_RANGE,
-  HOLD_RANGE,
-  ONION_DEPTH_RANGE,
-  PAPER_SIZES,
-} from '../../config/limits';
+import { FPS_RANGE, HOLD_RANGE, ONION_DEPTH_RANGE, PAPER_SIZES } from '../../config/limits';
 import type { FrameTiming } from '../../types/frame';
 import { ASPECTS, PLAY_MODES } from '../../types/project';
 import type { Project, TraceUnderlay } from '../../types/project';

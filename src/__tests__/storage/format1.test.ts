@@ -1,0 +1,70 @@
+// The fixture stands for what users have saved: never save it again. After a deliberate change to
+// how things look, remake only its pictures, with UPDATE_PICTURES=1, and look at them.
+import { Skia } from '@shopify/react-native-skia';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { timingOf } from '../../animation/frames';
+import { decodeImage, readRgba, wholePaperView } from '../../drawing/render/pixels';
+import { renderFrame } from '../../drawing/render/renderFrame';
+import { setPaperTypeface } from '../../drawing/render/text';
+import { createDeviceFiles } from '../../services/storage/deviceFiles';
+import { BRUSH_STYLES, SHAPE_KINDS } from '../../types/frame';
+import { runAtOnce } from '../../utils/steps';
+import { startApp } from '../helpers/projects';
+
+const FIXTURES = path.join(__dirname, '../fixtures');
+const FONT = 'node_modules/@expo-google-fonts/lexend/500Medium/Lexend_500Medium.ttf';
+const SAME_WITHIN = 8;
+
+const bytesOf = (file) => Uint8Array.from(readFileSync(file));
+
+async function openFixture() {
+  const root = path.join(FIXTURES, 'format-1');
+  const files = readdirSync(root, { recursive: true }).filter((file) => path.extname(file));
+  for (const file of files) await createDeviceFiles().write(file, bytesOf(path.join(root, file)));
+  const app = startApp();
+  await app.workspace.open((await app.workspace.list())[0].id);
+  return app;
+}
+
+test('a format 1 project opens with its options and every kind of item', async () => {
+  const { state, session } = await openFixture();
+  const { project } = state();
+  expect(project).toMatchObject({ name: 'Every item é 猫', fps: 18, playMode: 'pingpong' });
+  expect(timingOf(project, project.frameOrder[1])).toEqual({ hold: 3, wiggle: true });
+  expect(decodeImage(await session.readAsset(project.trace.imagePath)).width()).toBe(8);
+  const { strokes, fills, texts } = await session.readDrawing(project.frameOrder[0]);
+  const kinds = [
+    ...strokes.map(({ brushStyle, kind }) => brushStyle ?? kind),
+    ...fills.map(({ target }) => `${target} fill`),
+    ...texts.map(({ text }) => text),
+  ];
+  expect(new Set(kinds)).toEqual(
+    new Set([...BRUSH_STYLES, ...SHAPE_KINDS, 'eraser', 'paper fill', 'ink fill', 'Héllo\nworld']),
+  );
+});
+
+test.each([0, 1])('frame %i of a format 1 project looks as it did', async (index) => {
+  setPaperTypeface(Skia.Data.fromBytes(bytesOf(FONT)));
+  const { state, session } = await openFixture();
+  const { project } = state();
+  const drawing = await session.readDrawing(project.frameOrder[index]);
+  const { wiggle } = timingOf(project, drawing.id);
+  const picture = runAtOnce(
+    renderFrame(drawing, {
+      view: wholePaperView(project, 0.5),
+      masks: session.masks,
+      background: project.bgColor,
+      wiggle: wiggle ? { seed: drawing.wiggleSeed, variant: 1 } : undefined,
+    }),
+  );
+  const reference = path.join(FIXTURES, `format-1-frame-${index}.png`);
+  if (process.env.UPDATE_PICTURES) writeFileSync(reference, picture.encodeToBytes());
+
+  const expected = readRgba(decodeImage(bytesOf(reference)));
+  const differing = readRgba(picture).filter(
+    (value, at) => !(Math.abs(value - expected[at]) <= SAME_WITHIN),
+  );
+  expect(state().problems).toEqual({});
+  expect(differing.length).toBe(0);
+});
