@@ -57,6 +57,8 @@ export function useFrameActions(): FrameActions {
       const { project, currentFrameId } = store.getState().project;
       if (!project || !currentFrameId || !(await hasRoom())) return;
       const original = await readDrawing(currentFrameId);
+      // Its copy would be blank. The banner already says what is wrong.
+      if (store.getState().project.problems[currentFrameId] === 'damaged') return;
       insertAfterCurrent(newDrawing(projectId, original), timingOf(project, currentFrameId));
     },
     remove() {

@@ -55,13 +55,32 @@ function stepFrame(
   state.history[frameId] = sealed(nextHistory);
 }
 
+const plainProject = (state: ProjectState): Project | null => (original(state) ?? state).project;
+
+// These two edit a plain copy, since through Immer's draft each of 1,000 frames is a proxy call.
+function editOrder(state: ProjectState, edit: (frames: string[]) => void): void {
+  const frames = [...(plainProject(state)?.frameOrder ?? [])];
+  edit(frames);
+  if (state.project) state.project.frameOrder = sealed(frames);
+}
+
+function editTiming(state: ProjectState, edit: (timings: Project['frameTiming']) => void): void {
+  const timings = { ...plainProject(state)?.frameTiming };
+  edit(timings);
+  if (state.project) state.project.frameTiming = sealed(timings);
+}
+
 const slice = createSlice({
   name: 'project',
   initialState: CLOSED,
   reducers: {
     projectOpened: (_, { payload }: PayloadAction<Project>) => ({
       ...CLOSED,
-      project: sealed(payload),
+      project: sealed({
+        ...payload,
+        frameOrder: sealed(payload.frameOrder),
+        frameTiming: sealed(payload.frameTiming),
+      }),
       currentFrameId: payload.frameOrder[0],
     }),
     projectClosed: () => CLOSED,
@@ -118,33 +137,32 @@ const slice = createSlice({
       { payload }: PayloadAction<{ drawing: FrameDrawing; index: number; timing?: FrameTiming }>,
     ) {
       const { drawing, index, timing } = payload;
-      const project = original(state)?.project;
-      if (!state.project || project?.frameOrder.includes(drawing.id)) return;
-      state.project.frameOrder.splice(index, 0, drawing.id);
-      if (timing) state.project.frameTiming[drawing.id] = timing;
+      if (plainProject(state)?.frameOrder.includes(drawing.id) ?? true) return;
+      editOrder(state, (frames) => frames.splice(index, 0, drawing.id));
+      if (timing) editTiming(state, (timings) => (timings[drawing.id] = timing));
       state.drawings[drawing.id] = sealed(drawing);
       state.currentFrameId = drawing.id;
     },
     frameRemoved(state, { payload: frameId }: PayloadAction<string>) {
-      const order = state.project?.frameOrder ?? [];
+      const order = plainProject(state)?.frameOrder ?? [];
       const index = order.indexOf(frameId);
       if (index < 0 || order.length === 1) return;
-      order.splice(index, 1);
-      delete state.project?.frameTiming[frameId];
-      if (state.currentFrameId === frameId) state.currentFrameId = order[Math.max(0, index - 1)];
+      editOrder(state, (frames) => frames.splice(index, 1));
+      editTiming(state, (timings) => delete timings[frameId]);
+      if (state.currentFrameId === frameId) state.currentFrameId = order[index - 1] ?? order[1];
     },
-    frameMoved(state, { payload }: PayloadAction<{ from: number; to: number }>) {
-      const order = state.project?.frameOrder;
-      order?.splice(payload.to, 0, ...order.splice(payload.from, 1));
+    frameMoved(state, { payload: { from, to } }: PayloadAction<{ from: number; to: number }>) {
+      editOrder(state, (frames) => frames.splice(to, 0, ...frames.splice(from, 1)));
     },
     timingChanged(
-      { project },
+      state,
       { payload }: PayloadAction<{ frameIds: string[]; timing: Partial<FrameTiming> }>,
     ) {
-      if (!project) return;
-      for (const id of payload.frameIds) {
-        project.frameTiming[id] = { ...timingOf(project, id), ...payload.timing };
-      }
+      editTiming(state, (frameTiming) => {
+        for (const id of payload.frameIds) {
+          frameTiming[id] = { ...timingOf({ frameTiming }, id), ...payload.timing };
+        }
+      });
     },
   },
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { wholePaperView } from '../../drawing/render/pixels';
 import { renderFrame } from '../../drawing/render/renderFrame';
 import { frameSelected, timingChanged } from '../../store/projectSlice';

@@ -88,7 +88,10 @@ export class ProjectRecord {
     const drawings = Object.values(inMemory).filter(
       (drawing) => !this.isSaved(drawing) && project.frameOrder.includes(drawing.id),
     );
-    const frameRevisions = project.frameOrder.map((id) => this.savedRevision(id));
+    const frameRevisions =
+      project.frameOrder === this.saved.frameOrder
+        ? [...this.saved.frameRevisions]
+        : project.frameOrder.map((id) => this.savedRevision(id));
     for (const drawing of drawings) {
       frameRevisions[project.frameOrder.indexOf(drawing.id)] = revisionOf(drawing);
     }

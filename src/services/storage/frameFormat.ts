@@ -83,30 +83,22 @@ export function parseFrame(text: string | null, id: string, projectId: string): 
   return { ...stored.parseStored<FrameDrawing>(text, isDrawing), id, projectId };
 }
 
-// Strokes never change, so a save turns only the new ones into text.
-const strokeTexts = new WeakMap<Stroke, string>();
-
-function strokeText(stroke: Stroke): string {
-  const text = strokeTexts.get(stroke) ?? JSON.stringify(stroke);
-  strokeTexts.set(stroke, text);
-  return text;
-}
-
 /** Does the slow part of `stringifyFrame` ahead of the save. */
 export function* prepareFrameText({ strokes }: FrameDrawing): Steps {
   for (const stroke of strokes) {
-    if (strokeTexts.has(stroke)) continue;
-    strokeText(stroke);
+    stored.keptJson(stroke);
     yield;
   }
 }
 
 export function stringifyFrame(drawing: FrameDrawing, revision: string): string {
   const { strokes, fills, ...rest } = drawing;
-  const head = stored.stringifyStored({
+  const content = {
     ...rest,
     rasterCachePath: cachePath(drawing.id, revision),
     fills: fills.map((fill) => ({ ...fill, maskPath: storedMaskPath(drawing.id, fill.maskPath) })),
+  };
+  return stored.stringifyStored(content, {
+    strokes: `[\n${strokes.map(stored.keptJson).join(',\n')}]`,
   });
-  return `${head.slice(0, -1)},"strokes":[\n${strokes.map(strokeText).join(',\n')}]}`;
 }

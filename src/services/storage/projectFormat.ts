@@ -13,8 +13,8 @@ export interface StoredProject extends Project {
 
 // A character of a name can be many code units.
 const MAX_NAME_UNITS = 2000;
-// Eleven hours at the top speed: far past what can be drawn, and still quick to refuse.
-const MAX_FRAMES = 1_000_000;
+// Frame ids are used as the keys of objects.
+const RESERVED_KEYS = Object.getOwnPropertyNames(Object.prototype);
 
 const isTiming = stored.objectWith<FrameTiming>({
   hold: stored.wholeWithin(HOLD_RANGE),
@@ -46,8 +46,8 @@ const isProject = stored.objectWith<StoredProject>({
   onionPrev: stored.wholeWithin(ONION_DEPTH_RANGE),
   onionNext: stored.wholeWithin(ONION_DEPTH_RANGE),
   onionLoop: stored.isFlag,
-  frameOrder: stored.listOf(stored.isId, { min: 1, max: MAX_FRAMES }),
-  frameRevisions: stored.listOf(stored.isId, { max: MAX_FRAMES }),
+  frameOrder: stored.areIds,
+  frameRevisions: stored.areIds,
   frameTiming: (value) => stored.isObject(value) && Object.values(value).every(isTiming),
   templateId: stored.orNull(stored.isId),
   thumbnailPath: stored.isPngPath,
@@ -60,16 +60,22 @@ const isProject = stored.objectWith<StoredProject>({
 export function parseProject(text: string | null, id: string): StoredProject {
   const project = stored.parseStored<StoredProject>(text, isProject);
   const { aspect, width, height, frameOrder, frameRevisions, trace } = project;
+  const frames = new Set(frameOrder);
   const consistent =
     width === PAPER_SIZES[aspect].width &&
     height === PAPER_SIZES[aspect].height &&
     frameRevisions.length === frameOrder.length &&
-    new Set(frameOrder).size === frameOrder.length;
+    frames.size === frameOrder.length &&
+    frames.size > 0 &&
+    !RESERVED_KEYS.some((key) => frames.has(key));
   if (!consistent) throw new StorageError('damaged');
   return { ...project, id, trace: trace && { ...trace, projectId: id } };
 }
 
-export function stringifyProject(project: StoredProject): string {
-  const thumbnailPath = cachePath(project.frameOrder[0], project.frameRevisions[0]);
-  return stored.stringifyStored({ ...project, thumbnailPath });
+export function stringifyProject({ frameOrder, frameTiming, ...rest }: StoredProject): string {
+  const thumbnailPath = cachePath(frameOrder[0], rest.frameRevisions[0]);
+  return stored.stringifyStored(
+    { ...rest, thumbnailPath },
+    { frameOrder: stored.keptJson(frameOrder), frameTiming: stored.keptJson(frameTiming) },
+  );
 }

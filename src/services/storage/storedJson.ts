@@ -6,7 +6,8 @@ export const FORMAT_VERSION = 1;
 
 export type Check = (value: unknown) => boolean;
 
-const NAME = /^[\w-]{1,64}$/;
+const LONGEST_ID = 64;
+const UNSAFE_IN_ID = /[^\w-]/;
 const COLOR = /^#[\da-f]{6}$/i;
 const PNG_PATH = /^([\w-]{1,64}\/)?[\w-][\w.-]{0,160}\.png$/;
 
@@ -18,9 +19,13 @@ const matching =
   (value) =>
     typeof value === 'string' && pattern.test(value);
 
-/** Safe as part of a file name, and as the key of an object. */
-export const isId: Check = (value) =>
-  typeof value === 'string' && NAME.test(value) && !(value in Object.prototype);
+const hasIdLength: Check = (value) =>
+  typeof value === 'string' && value.length > 0 && value.length <= LONGEST_ID;
+
+/** Safe as parts of file names. One match over all of them is far quicker than one for each. */
+export const areIds: Check = (value) =>
+  Array.isArray(value) && value.every(hasIdLength) && !UNSAFE_IN_ID.test(value.join(''));
+export const isId: Check = (value) => areIds([value]);
 export const isColor = matching(COLOR);
 /** Cannot lead out of the project's folder. */
 export const isPngPath = matching(PNG_PATH);
@@ -75,6 +80,18 @@ export function parseStored<Shape>(text: string | null, check: Check): Shape {
   return content as Shape;
 }
 
-export function stringifyStored(content: object): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...content });
+/** `fieldTexts` are further fields whose values are JSON already. */
+export function stringifyStored(content: object, fieldTexts: Record<string, string> = {}): string {
+  const head = JSON.stringify({ formatVersion: FORMAT_VERSION, ...content }).slice(0, -1);
+  const fields = Object.entries(fieldTexts).map(([key, text]) => `,"${key}":${text}`);
+  return `${head}${fields.join('')}}`;
+}
+
+const keptTexts = new WeakMap<object, string>();
+
+/** For what never changes in place, so that a save turns only what is new into text. */
+export function keptJson(value: object): string {
+  let text = keptTexts.get(value);
+  if (text === undefined) keptTexts.set(value, (text = JSON.stringify(value)));
+  return text;
 }

@@ -18,6 +18,8 @@ const SETTLE_MS = 120;
 
 interface Watched {
   listeners: Set<() => void>;
+  /** Until then it is not drawn, since its picture is likely to be on disk. */
+  cacheRead: boolean;
   uri?: string;
   /** The revision that `uri` shows. */
   revision?: string;
@@ -44,7 +46,7 @@ export class FrameThumbnails {
   }
 
   watch(frameId: string, listener: () => void): () => void {
-    const entry = this.watched.get(frameId) ?? { listeners: new Set() };
+    const entry = this.watched.get(frameId) ?? { listeners: new Set(), cacheRead: false };
     this.watched.set(frameId, entry);
     entry.listeners.add(listener);
     if (!entry.uri) void this.showCached(frameId, entry).then(() => this.refresh());
@@ -52,7 +54,9 @@ export class FrameThumbnails {
       entry.listeners.delete(listener);
       // A cell that is moved or rendered anew watches again at once, and keeps its picture.
       queueMicrotask(() => {
-        if (entry.listeners.size === 0) this.watched.delete(frameId);
+        if (entry.listeners.size > 0) return;
+        this.watched.delete(frameId);
+        if (this.job?.frameId === frameId) this.job.abort.abort();
       });
     };
   }
@@ -82,6 +86,7 @@ export class FrameThumbnails {
   private async showCached(frameId: string, entry: Watched): Promise<void> {
     const revision = this.revision(frameId);
     const png = await readThumbnail(this.record.folder, cachePath(frameId, revision));
+    entry.cacheRead = true;
     if (!png || entry.uri) return;
     show(entry, revision, png);
     const { drawings, currentFrameId } = this.store.getState().project;
@@ -92,7 +97,9 @@ export class FrameThumbnails {
   }
 
   private nextStale(): [string, Watched] | undefined {
-    const stale = [...this.watched].filter(([id, { revision }]) => revision !== this.revision(id));
+    const stale = [...this.watched].filter(
+      ([id, { cacheRead, revision }]) => cacheRead && revision !== this.revision(id),
+    );
     const { currentFrameId } = this.store.getState().project;
     return stale.find(([id]) => id === currentFrameId) ?? stale[0];
   }
@@ -117,7 +124,7 @@ export class FrameThumbnails {
   private async draw(frameId: string, entry: Watched, signal: AbortSignal): Promise<void> {
     const art = await this.frames.read(frameId);
     const { project, problems, currentFrameId } = this.store.getState().project;
-    if (!project) return;
+    if (!project) throw new Error('The project is closed');
     const steps = drawThumbnail(project, art, this.frames.masks, this.latest);
     const png = await runInSlices(steps, signal, this.pen.wait);
     if (frameId === currentFrameId) this.latest = { art, png };
