@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useProjectSession } from '../context/ProjectSessionContext';
 import { runExport } from '../services/export/exportJob';
@@ -8,43 +8,44 @@ import { useAppStore } from './useAppStore';
 
 export interface ExportRun {
   job: ExportJob | null;
-  /** The job was cancelled by the app going to the background. */
-  interrupted: boolean;
   start(options: ExportOptions): void;
-  /** Cancels a running job, or puts a finished one away. */
+  cancel(): void;
+  /** Puts a finished job away. */
   clear(): void;
 }
 
+/** Runs one export at a time. Leaving the screen or the app cancels it. */
 export function useExportJob(): ExportRun {
   const store = useAppStore();
   const { masks, readDrawing } = useProjectSession();
   const [job, setJob] = useState<ExportJob | null>(null);
-  const [interrupted, setInterrupted] = useState(false);
   const running = useRef<AbortController | null>(null);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'background' || !running.current) return;
-      running.current.abort();
-      running.current = null;
-      setJob(null);
-      setInterrupted(true);
-    });
-    return () => {
-      subscription.remove();
-      running.current?.abort();
-    };
+  // The screen need not wait for the job to wind down.
+  const cancel = useCallback((): void => {
+    if (!running.current) return;
+    running.current.abort();
+    running.current = null;
+    setJob((stopped) => stopped && { ...stopped, state: 'cancelled' });
   }, []);
+
+  useEffect(() => {
+    const app = AppState.addEventListener('change', (state) => state === 'background' && cancel());
+    return () => {
+      app.remove();
+      cancel();
+    };
+  }, [cancel]);
 
   return {
     job,
-    interrupted,
+    cancel,
+    clear: () => setJob(null),
     start(options) {
       const state = store.getState();
       const { project } = state.project;
       if (!project || running.current) return;
       const control = (running.current = new AbortController());
-      setInterrupted(false);
       void runExport({
         source: { project, masks, readDrawing },
         options,
@@ -54,11 +55,6 @@ export function useExportJob(): ExportRun {
       }).finally(() => {
         if (running.current === control) running.current = null;
       });
-    },
-    clear() {
-      running.current?.abort();
-      running.current = null;
-      setJob(null);
     },
   };
 }

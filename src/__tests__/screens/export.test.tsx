@@ -47,13 +47,17 @@ test('Save to Photos asks only to add', async () => {
   expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
 });
 
-test('going to the background cancels the job, and a banner offers a retry', async () => {
+test.each([
+  ['Cancel', () => fireEvent.press(screen.getByTestId('export-cancel'))],
+  [
+    'going to the background',
+    () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+  ],
+])('%s stops the job, and a banner offers a retry', async (_, stop) => {
   await openExport();
   fireEvent.press(screen.getByTestId('export-start'));
-  expect(screen.getByTestId('export-cancel')).toBeOnTheScreen();
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener('background')));
-  expect(screen.getByText('The export stopped when you left the app.')).toBeOnTheScreen();
+  await act(async () => stop());
+  expect(screen.getByText('The export was stopped before it finished.')).toBeOnTheScreen();
   await press('export-retry');
   expect(await screen.findByTestId('export-share', {}, PATIENT)).toBeOnTheScreen();
 });

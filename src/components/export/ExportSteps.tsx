@@ -17,17 +17,17 @@ interface ExportStepsProps {
 /** The choices, then the progress, then the result. */
 export function ExportSteps({ project }: ExportStepsProps): ReactElement {
   const choices = useExportOptions(project);
-  const { job, interrupted, start, clear } = useExportJob();
+  const { job, start, cancel, clear } = useExportJob();
   const startExport = (): void => start(choices.options);
 
   if (job?.state === 'queued' || job?.state === 'rendering') {
-    return <ExportProgress progress={job.progress} onCancel={clear} />;
+    return <ExportProgress progress={job.progress} onCancel={cancel} />;
   }
   if (job?.outputPath) {
     const file = { ...describeFile(project.name, job.format), uri: job.outputPath };
     return <ExportResult file={file} format={job.format} onAnother={clear} />;
   }
-  const problem = interrupted ? strings.export.interrupted : job?.error;
+  const problem = job?.state === 'cancelled' ? strings.export.cancelled : job?.error;
   return (
     <>
       {problem && (

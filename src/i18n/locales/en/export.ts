@@ -26,7 +26,7 @@ export const exporting = {
   saved: 'Saved to Photos',
   downloaded: 'Downloaded',
   denied: 'Allow Photos access in Settings to save',
-  interrupted: 'The export stopped when you left the app.',
+  cancelled: 'The export was stopped before it finished.',
   needsPro: 'This format needs Pro.',
   mp4Unavailable: 'MP4 export is unavailable here. Try a GIF.',
   tooManyPages: (pages: number, limit: number): string =>
