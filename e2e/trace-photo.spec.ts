@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
+import { decode } from '../src/__tests__/helpers/programs';
 import * as app from './helpers/app';
+import { exportFile } from './helpers/exports';
 import { lineOf } from './helpers/hands';
 
 const { expect, expectOnPaper, press, test } = app;
@@ -83,7 +85,7 @@ test('F8: neither the photo nor an onion skin bounds a fill', async ({ page }) =
   ]);
 });
 
-test('O2: the eraser leaves the photo whole', async ({ page }) => {
+test('O2: the eraser leaves the photo whole, and the export clear', async ({ page }) => {
   const hands = await startTracing(page, 800, true);
   await press(page, 'trace-panel-close');
   await hands.draw(lineOf([200, 300], [880, 300], 0.9));
@@ -94,4 +96,7 @@ test('O2: the eraser leaves the photo whole', async ({ page }) => {
     [540, 300, 'red'],
     [540, 200, 'red'],
   ]);
+
+  const [{ at }] = decode(await exportFile(page, 'apng'));
+  expect([at(300, 300)[3], at(540, 300)[3], at(540, 800)[3]]).toEqual([255, 0, 0]);
 });

@@ -21,7 +21,6 @@ export function useTraceGesture(placement: SharedValue<Placement>): GestureType 
     };
 
     return Gesture.Pan()
-      .withTestId('trace-gesture')
       .runOnJS(true)
       .minDistance(0)
       .onTouchesDown(({ changedTouches }) => track(changedTouches))

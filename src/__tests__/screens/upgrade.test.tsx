@@ -4,6 +4,7 @@ import { testStore } from '../../services/billing/testStore';
 import { selectIsPro } from '../../store/entitlementSlice';
 import { loadCachedEntitlement, watchEntitlement } from '../../store/entitlementSync';
 import { createAppStore } from '../../store/store';
+import { press } from '../helpers/press';
 import { renderApp } from '../helpers/renderApp';
 
 let stopWatching;
@@ -17,8 +18,6 @@ async function launch(routes = ['Settings', 'Upgrade']) {
   const app = await renderApp({ store, routes });
   return { ...app, isPro: () => selectIsPro(store.getState()) };
 }
-
-const press = (testID) => act(async () => fireEvent.press(screen.getByTestId(testID)));
 
 beforeEach(() => {
   stopWatching?.();

@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { shadows, sizes, space } from '../../config/theme';
 import { TRACE_ROTATION_RANGE, TRACE_SCALE_RANGE } from '../../drawing/input/traceMoves';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useTrace } from '../../hooks/useTrace';
 import { useTraceGesture } from '../../hooks/useTraceGesture';
 import { strings } from '../../i18n';
@@ -23,10 +24,16 @@ interface TraceAdjusterProps {
 /** Covers the drawing area while the photo is placed. The sliders stand in for a second finger. */
 export function TraceAdjuster({ placement }: TraceAdjusterProps): ReactElement | null {
   const adjusting = useAppSelector((state) => state.trace.adjusting);
+  return adjusting ? <Cover placement={placement} /> : null;
+}
+
+function Cover({ placement }: TraceAdjusterProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { trace, change } = useTrace();
   const gesture = useTraceGesture(placement);
-  if (!adjusting || !trace) return null;
+  const finish = (): void => void dispatch(traceAdjustEnded());
+  useBackButton(finish);
+  if (!trace) return null;
 
   const { transform } = trace;
   return (
@@ -44,7 +51,7 @@ export function TraceAdjuster({ placement }: TraceAdjusterProps): ReactElement |
             prominent
             label={strings.trace.done}
             testID="trace-done"
-            onPress={() => dispatch(traceAdjustEnded())}
+            onPress={finish}
           />
         </View>
         <View style={styles.row}>
