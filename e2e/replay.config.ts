@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: '.',
   testMatch: 'replay.ts',
   outputDir: '../test-results',
-  // Long recordings play in real time, and a finger's width comes from its speed.
+  // Each sample waits for a frame, and WebGL is drawn in software.
   timeout: 600_000,
   workers: 1,
   use: { ...flows.use, viewport: { width: 600, height: 860 }, actionTimeout: 15_000 },

@@ -10,16 +10,18 @@ const { files, brush, size }: { files: string[]; brush?: string; size?: string }
 
 /** A simplified recording has only its corners, and a hand reports about this often. */
 const STEP = 16;
+const STEP_MS = 24;
 
 function spotsOf(stroke: { x: number; y: number; pressure?: number; t?: number }[]): Spot[] {
   const spots = stroke.map(({ x, y, pressure, t }): Spot => [x, y, pressure, t]);
   if (stroke.some(({ t, pressure }) => (t ?? pressure) !== undefined)) return spots;
-  return spots.flatMap((to, index) => {
+  const dense = spots.flatMap((to, index) => {
     if (index === 0) return [to];
     const from = spots[index - 1];
     const steps = Math.ceil(Math.hypot(to[0] - from[0], to[1] - from[1]) / STEP);
     return lineOf(from, to, 0.5, steps).slice(1);
   });
+  return dense.map(([x, y], index) => [x, y, undefined, index * STEP_MS]);
 }
 
 for (const file of files) {

@@ -18,11 +18,16 @@ export async function handsOn(page: Page, paperWidth = 1080) {
     y: box.y + (y * box.width) / paperWidth,
   });
 
+  /** When a recording's time 0 was. Its events keep their own times, however late they are sent. */
+  let began = 0;
+  const stamp = (spot?: Spot) => (spot?.[3] === undefined ? undefined : (began + spot[3]) / 1000);
+
   const PEN_EVENTS = { down: 'mousePressed', move: 'mouseMoved', up: 'mouseReleased' } as const;
   const pen = (phase: keyof typeof PEN_EVENTS, spot: Spot) =>
     browser.send('Input.dispatchMouseEvent', {
       ...onScreen(spot),
       type: PEN_EVENTS[phase],
+      timestamp: stamp(spot),
       pointerType: 'pen',
       button: 'left',
       buttons: phase === 'up' ? 0 : 1,
@@ -40,14 +45,15 @@ export async function handsOn(page: Page, paperWidth = 1080) {
   const fingers = (phase: keyof typeof TOUCH_EVENTS, ...spots: Spot[]) =>
     browser.send('Input.dispatchTouchEvent', {
       type: TOUCH_EVENTS[phase],
+      timestamp: stamp(spots[0]),
       touchPoints: spots.map((spot, id) => ({ ...onScreen(spot), id })),
     });
 
   async function draw(spots: Spot[], device: 'pen' | 'finger' = 'pen') {
     await aim();
     const send = device === 'pen' ? pen : fingers;
+    began = Date.now() - (spots[0][3] ?? 0);
     await send('down', spots[0]);
-    const began = Date.now() - (spots[0][3] ?? 0);
     for (const spot of spots.slice(1)) {
       const early = began + (spot[3] ?? 0) - Date.now();
       if (early > 0) await page.waitForTimeout(early);

@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { idleHands, type HandEvent } from '../drawing/input/hands/state';
 import { stepHands } from '../drawing/input/hands/stepHands';
 import { wheelChange } from '../drawing/input/wheel';
+import { eventTime } from '../services/eventTime';
 import { READING_LEADS } from '../services/touchOrder';
 import { watchWheel } from '../services/wheel';
 import type { Size, Viewport } from '../types/geometry';
@@ -85,8 +86,7 @@ export function useHandGesture(options: HandGestureOptions): HandGesture {
       'worklet';
       const before = viewport.get();
       const turn = stepHands(hands.get(), event, {
-        // Gesture-handler's events carry no time.
-        time: performance.now(),
+        time: eventTime(),
         viewport: before,
         area: area.get(),
         paper: { width, height },
