@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Size } from '../types/geometry';
 
 interface PictureViewProps {
-  /** What `placePicture` addresses it by. */
+  /** What `showPicture` addresses it by. */
   viewId: number;
   size: Size;
   style?: StyleProp<ViewStyle>;

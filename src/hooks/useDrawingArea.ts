@@ -49,12 +49,9 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
   const planes = usePlaneViews(paper, placement);
   const fitScale = placePaper(fitted, areaSize ?? NO_AREA, paper).scale;
 
-  const resting = useRef<Placement | null>(null);
   const running = useRef<{ stage: Stage; controller: PaperController } | null>(null);
   useEffect(() => {
-    const stage = new Stage(paper, session.masks, (plane, picture) =>
-      planes.show(plane, picture, resting.current),
-    );
+    const stage = new Stage(paper, session.masks, planes.show);
     const controller = new PaperController(store, stage, session);
     running.current = { stage, controller };
     return () => {
@@ -70,17 +67,15 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
   const settle = useCallback(
     (view: Viewport): void => {
       if (!areaSize) return;
-      resting.current = snapToPixels(placePaper(view, areaSize, paper), density);
-      const screen = { area: areaSize, density, placement: resting.current, fitScale };
-      running.current?.stage.setScreen(screen);
+      const resting = snapToPixels(placePaper(view, areaSize, paper), density);
+      running.current?.stage.setScreen({ area: areaSize, density, placement: resting, fitScale });
     },
     [areaSize, density, fitScale, paper],
   );
   useEffect(() => settle(viewport.get()), [settle, viewport, session]);
 
   const onIntent = (intent: HandIntent): void => {
-    if (intent.type === 'viewMoving') resting.current = null;
-    else if (intent.type === 'viewSettled') settle(viewport.get());
+    if (intent.type === 'viewSettled') settle(viewport.get());
     else running.current?.controller.handle(intent);
   };
   const hands = useHandGesture({ paper, area, viewport, stylusOnly, onIntent });
@@ -90,7 +85,6 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
     const size = { width: Math.floor(layout.width), height: Math.floor(layout.height) };
     if (size.width === 0 || size.height === 0) return;
     if (size.width === areaSize?.width && size.height === areaSize.height) return;
-    resting.current = null;
     area.set(size);
     setAreaSize(size);
   };

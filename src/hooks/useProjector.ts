@@ -6,7 +6,8 @@ import { useProjectSession } from '../context/ProjectSessionContext';
 import { wholePaperView } from '../drawing/render/pixels';
 import { renderTick } from '../drawing/render/renderTick';
 import { recordPicture } from '../drawing/stage/recordPicture';
-import { newViewId, placePicture, retirePicture } from '../services/pictureViews';
+import { onUiThread } from '../services/onUiThread';
+import { freePicture, newViewId, showPicture } from '../services/pictureViews';
 import { Projector } from '../services/preview/Projector';
 import type { Showing } from '../services/preview/Projector';
 import { SlowPictures } from '../services/preview/SlowPictures';
@@ -47,8 +48,7 @@ export function useProjector(project: Project, scale: number, showing: Showing):
           const picture = recordPicture((canvas) =>
             canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None),
           );
-          placePicture(viewId, picture, placement, view);
-          picture.dispose();
+          onUiThread(showPicture, viewId, picture, placement, view);
           setFrameId(tick.frameId);
         },
         fail: () => setFailed(true),
@@ -67,6 +67,6 @@ export function useProjector(project: Project, scale: number, showing: Showing):
   }, [bgColor, height, masks, readDrawing, scale, viewId, width]);
 
   useEffect(() => projector.current?.set(showing), [showing]);
-  useEffect(() => () => retirePicture(viewId), [viewId]);
+  useEffect(() => () => onUiThread(freePicture, viewId), [viewId]);
   return { viewId, frameId, failed };
 }

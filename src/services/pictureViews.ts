@@ -5,12 +5,21 @@ import type { Placement, Size } from '../types/geometry';
 
 // Skia's <Canvas> never frees the pictures it makes on the web, and with them every tile they
 // hold. So pictures go straight to SkiaPictureViews, through the call that <Canvas> itself uses.
+// The worklets here run through `onUiThread`.
+
+interface Shown {
+  picture: SkPicture;
+  placed?: SkPicture;
+}
 
 declare global {
   var SkiaViewApi: ISkiaViewApi;
-  /** By view id. Each JavaScript runtime has its own. */
-  var placedPictures: Record<number, SkPicture | undefined> | undefined;
+  /** By view id. Worklets have no module state of their own. */
+  var shownPictures: Record<number, Shown | undefined> | undefined;
 }
+
+// Skia installs it on the JavaScript runtime only, so worklets must capture it.
+const viewApi = globalThis.SkiaViewApi;
 
 // Skia numbers its own views up from 1000.
 let lastViewId = 1_000_000_000;
@@ -20,28 +29,44 @@ export function newViewId(): number {
   return ++lastViewId;
 }
 
-/** The web draws a view's picture later, so it may be freed only once another has its place. */
-export function retirePicture(viewId: number, successor?: SkPicture): void {
+/** Shows the view's picture in a new place, clipped to the paper. */
+export function movePicture(viewId: number, { x, y, scale }: Placement, paper: Size): void {
   'worklet';
-  const placed = (globalThis.placedPictures ??= {});
-  placed[viewId]?.dispose();
-  placed[viewId] = successor;
-}
-
-/** Shows a picture in paper coordinates, clipped to the paper. Works from either thread. */
-export function placePicture(
-  viewId: number,
-  picture: SkPicture,
-  { x, y, scale }: Placement,
-  { width, height }: Size,
-): void {
-  'worklet';
+  const shown = globalThis.shownPictures?.[viewId];
+  if (!shown) return;
   const placed = recordPicture((canvas) => {
     canvas.translate(x, y);
     canvas.scale(scale, scale);
-    canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, false);
-    canvas.drawPicture(picture);
+    canvas.clipRect(
+      { x: 0, y: 0, width: paper.width, height: paper.height },
+      ClipOp.Intersect,
+      false,
+    );
+    canvas.drawPicture(shown.picture);
   });
-  globalThis.SkiaViewApi.setJsiProperty(viewId, 'picture', placed);
-  retirePicture(viewId, placed);
+  viewApi.setJsiProperty(viewId, 'picture', placed);
+  shown.placed?.dispose();
+  shown.placed = placed;
+}
+
+export function freePicture(viewId: number): void {
+  'worklet';
+  const shown = globalThis.shownPictures?.[viewId];
+  shown?.picture.dispose();
+  shown?.placed?.dispose();
+  delete globalThis.shownPictures?.[viewId];
+}
+
+/** Takes over a picture in paper coordinates. */
+export function showPicture(
+  viewId: number,
+  picture: SkPicture,
+  placement: Placement,
+  paper: Size,
+): void {
+  'worklet';
+  freePicture(viewId);
+  globalThis.shownPictures ??= {};
+  globalThis.shownPictures[viewId] = { picture };
+  movePicture(viewId, placement, paper);
 }

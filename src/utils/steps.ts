@@ -1,7 +1,8 @@
 /** Long work that yields wherever it may be paused. */
 export type Steps<Result = void> = Generator<void, Result, void>;
 
-const SLICE_MS = 8;
+/** On a phone a timer fires only once a screen frame, so a slice takes most of one. */
+export const SLICE_MS = 12;
 
 export function runAtOnce<Result>(steps: Steps<Result>): Result {
   for (;;) {

@@ -10,7 +10,8 @@ const isPlain = (value) => {
 };
 
 /** On a phone these live in native code, and both runtimes share them. */
-const isHostObject = (value) => value === Skia || '__typename__' in value;
+const isHostObject = (value) =>
+  value === Skia || value === globalThis.SkiaViewApi || '__typename__' in value;
 
 const mapValues = (object, convert) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value)]));
@@ -19,8 +20,8 @@ const mapValues = (object, convert) =>
  * A phone's UI runtime, as far as Node can be one. A worklet is rebuilt from its own source in a
  * fresh context and sees only copies of what it captured, so what throws there throws here.
  */
-export function createUiRuntime(globals = {}) {
-  const context = vm.createContext({ console, performance, ...globals });
+export function createUiRuntime() {
+  const context = vm.createContext({ console, performance });
   const copies = new WeakMap();
   const originals = new WeakMap();
   /** The names of the worklets that have run. */

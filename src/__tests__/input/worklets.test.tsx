@@ -6,8 +6,7 @@ import { IosGlass } from '../helpers/glass';
 import { renderApp } from '../helpers/renderApp';
 import { createUiRuntime, isWorklet } from '../helpers/uiRuntime';
 
-const viewApi = { setJsiProperty: jest.fn() };
-const ui = createUiRuntime({ SkiaViewApi: viewApi });
+const ui = createUiRuntime();
 /** The app's worklets by name, each with the values that it captured. */
 const sent = new Map();
 
@@ -85,7 +84,7 @@ describe('the app’s worklets', () => {
     const { strokes, chip } = await drawAndZoom();
     expect(strokes).toHaveLength(1);
     expect(chip).not.toBeNull();
-    expect(viewApi.setJsiProperty).toHaveBeenCalled();
+    expect(globalThis.SkiaViewApi.setJsiProperty).toHaveBeenCalled();
     // A new worklet that fails here needs a step in drawAndZoom that reaches it.
     expect(faults(({ name }) => (ui.ran.has(name) ? [] : ['never ran']))).toEqual([]);
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
+import { saveToPhotos } from '../../services/saveToPhotos';
 import { disk } from '../helpers/phoneFiles';
 import { renderApp } from '../helpers/renderApp';
 
@@ -70,3 +71,9 @@ test.each(['format-apng', 'format-png-zip', 'format-pdf', 'size-full', 'transpar
     expect(currentRoute()).toBe('Upgrade');
   },
 );
+
+test('a name with punctuation reaches Photos in a form that Android can type', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  await saveToPhotos({ uri: "file:///a,b/Tom's%20cat!.gif" });
+  expect(Asset.create).toHaveBeenCalledWith('file:///a,b/Tom%27s%20cat%21.gif');
+});

@@ -11,8 +11,9 @@ interface LoopingVideoProps {
 export function LoopingVideo({ uri, style }: LoopingVideoProps): ReactElement {
   const player = useVideoPlayer(uri, (created) => {
     created.loop = true;
-    // Muted, it leaves the user's music playing, and a browser lets it start by itself.
+    // A browser starts only a muted video by itself, and iOS would stop the user's music.
     created.muted = true;
+    created.audioMixingMode = 'mixWithOthers';
   });
   // The web's player has no video to play until its view is mounted.
   useEffect(() => player.play(), [player]);

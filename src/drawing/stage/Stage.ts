@@ -1,5 +1,6 @@
 import type { FrameDrawing, StrokePoint } from '../../types/frame';
 import type { RasterView, Size } from '../../types/geometry';
+import { SLICE_MS } from '../../utils/steps';
 import type { FillScene } from '../fill/FillScene';
 import type { LayerName } from '../render/layers';
 import type { MaskLibrary } from '../render/MaskLibrary';
@@ -19,7 +20,6 @@ import { sameView, stageViews } from './views';
 import type { Screen } from './views';
 import { Workbench } from './Workbench';
 
-const SLICE_MS = 6;
 /** After a flip the old frame stays this long, if it must, rather than blank paper. */
 const FLIP_PATIENCE_MS = 500;
 
