@@ -10,9 +10,10 @@ import { useProjectSession } from '../context/ProjectSessionContext';
 import { fittedViewport, placePaper } from '../drawing/input/viewport';
 import { Stage } from '../drawing/stage/Stage';
 import { snapToPixels } from '../drawing/stage/views';
-import { PaperController } from '../store/paper/PaperController';
+import { finishMarks, PaperController } from '../store/paper/PaperController';
 import type { Placement, Size, Viewport } from '../types/geometry';
 import type { HandIntent } from '../types/input';
+import { useAppNavigation } from './useAppNavigation';
 import { useAppSelector, useAppStore } from './useAppStore';
 import { useHandGesture } from './useHandGesture';
 import { usePlaneViews } from './usePlaneViews';
@@ -62,7 +63,15 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
   }, [paper, planes, session, store]);
 
   const covered = !useIsFocused();
-  useEffect(() => running.current?.stage.setCovered(covered), [covered]);
+  useEffect(() => {
+    if (covered) finishMarks(store);
+    running.current?.stage.setCovered(covered);
+  }, [covered, store]);
+  const navigation = useAppNavigation();
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => finishMarks(store)),
+    [navigation, store],
+  );
 
   const settle = useCallback(
     (view: Viewport): void => {
@@ -76,7 +85,7 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
 
   const onIntent = (intent: HandIntent): void => {
     if (intent.type === 'viewSettled') settle(viewport.get());
-    else running.current?.controller.handle(intent);
+    running.current?.controller.handle(intent);
   };
   const hands = useHandGesture({ paper, area, viewport, stylusOnly, onIntent });
 
@@ -85,6 +94,8 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
     const size = { width: Math.floor(layout.width), height: Math.floor(layout.height) };
     if (size.width === 0 || size.height === 0) return;
     if (size.width === areaSize?.width && size.height === areaSize.height) return;
+    // The paper is about to move under the hand.
+    finishMarks(store);
     area.set(size);
     setAreaSize(size);
   };

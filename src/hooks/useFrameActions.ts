@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { newDrawing, timingOf } from '../animation/frames';
 import { useProjectSession, useWorkspace } from '../context/ProjectSessionContext';
+import { finishMarks } from '../store/paper/PaperController';
 import { frameInserted, frameRemoved, storageFullChanged } from '../store/projectSlice';
 import type { FrameDrawing, FrameTiming } from '../types/frame';
 import { useAppStore } from './useAppStore';
@@ -54,6 +55,7 @@ export function useFrameActions(): FrameActions {
       if (await hasRoom()) insertAfterCurrent(newDrawing(projectId));
     },
     async duplicate() {
+      finishMarks(store);
       const { project, currentFrameId } = store.getState().project;
       if (!project || !currentFrameId || !(await hasRoom())) return;
       const original = await readDrawing(currentFrameId);

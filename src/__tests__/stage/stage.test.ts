@@ -6,6 +6,7 @@ import { fittedViewport } from '../../drawing/input/viewport';
 import { readRgba } from '../../drawing/render/pixels';
 import { renderFrame } from '../../drawing/render/renderFrame';
 import { setPaperTypeface } from '../../drawing/render/text';
+import { finishMarks, stepHistory } from '../../store/paper/PaperController';
 import { frameSelected, redone, undone } from '../../store/projectSlice';
 import { BRUSH_STYLES, SHAPE_KINDS } from '../../types/frame';
 import { runAtOnce } from '../../utils/steps';
@@ -246,4 +247,27 @@ test('under another screen the stage gives memory back, and returns with the sam
   expect(rig.stage.bytes).toBeLessThan(bytes / 2);
   rig.stage.setCovered(false);
   expect(worstDifference(rig.pixels(), pixels)).toBe(0);
+});
+
+test('an undo straight after a fill undoes that fill, not the stroke before it', async () => {
+  rig = paperRig({ arts: [doodleArt(200, { size: 2 })] });
+  rig.touch(line(500));
+  rig.choose({ tool: 'fill' });
+  rig.touch([[5, 5]]);
+  expect(rig.art().fills).toHaveLength(0);
+  stepHistory(rig.store, 'undo');
+  await rig.settled();
+  expect([rig.art().strokes.length, rig.art().fills.length]).toEqual([201, 0]);
+  stepHistory(rig.store, 'redo');
+  expect(rig.art().fills).toHaveLength(1);
+});
+
+test('a stroke that is cut short is kept, and the rest of its touch marks nothing', () => {
+  rig = paperRig();
+  rig.down([100, 100]);
+  rig.move([300, 100]);
+  finishMarks(rig.store);
+  rig.move([900, 900]);
+  rig.up([900, 900]);
+  expect(rig.art().strokes.map(({ points }) => points.at(-1))).toMatchObject([{ x: 300, y: 100 }]);
 });

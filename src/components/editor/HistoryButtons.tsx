@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { strings } from '../../i18n';
-import { redone, undone } from '../../store/projectSlice';
+import { stepHistory } from '../../store/paper/PaperController';
 import type { FrameHistory } from '../../store/projectSlice';
 import type { RootState } from '../../store/store';
 import { IconButton } from '../IconButton';
@@ -13,7 +13,7 @@ const hasSteps =
     !tools.textDraft && project.history[project.currentFrameId ?? '']?.[side].length > 0;
 
 export function HistoryButtons(): ReactElement {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const canUndo = useAppSelector(hasSteps('past'));
   const canRedo = useAppSelector(hasSteps('future'));
   return (
@@ -23,14 +23,14 @@ export function HistoryButtons(): ReactElement {
         label={strings.editor.undo}
         testID="editor-undo"
         disabled={!canUndo}
-        onPress={() => dispatch(undone())}
+        onPress={() => stepHistory(store, 'undo')}
       />
       <IconButton
         icon="arrow-redo-outline"
         label={strings.editor.redo}
         testID="editor-redo"
         disabled={!canRedo}
-        onPress={() => dispatch(redone())}
+        onPress={() => stepHistory(store, 'redo')}
       />
     </>
   );

@@ -132,6 +132,10 @@ export class Stage {
     this.work();
   }
 
+  answerProbesNow(): void {
+    while (this.probes.length > 0 && this.views && !this.planes.live && !this.covered) this.work();
+  }
+
   dispose(): void {
     clearTimeout(this.sliceTimer);
     clearTimeout(this.flipTimer);
@@ -150,7 +154,7 @@ export class Stage {
     this.sliceTimer = undefined;
     // The pen shares this thread, so nothing else is painted while it is down.
     if (!this.views || this.planes.live) return;
-    if (this.covered && this.probes.length === 0) return this.rest(this.views);
+    if (this.covered) return this.rest(this.views);
     this.cache.want([
       ...requestLayers(this.probes[0]?.drawing, this.paperView, 'now', PROBED_LAYERS),
       ...sceneRequests(this.scene, this.views, this.paperView),

@@ -2,7 +2,7 @@ import { withText } from '../../animation/texts';
 import type { FillScene } from '../../drawing/fill/FillScene';
 import type { Stage } from '../../drawing/stage/Stage';
 import type { FrameArt, FrameDrawing, TextItem } from '../../types/frame';
-import type { HandIntent } from '../../types/input';
+import type { HandIntent, InputSample } from '../../types/input';
 import { artEdited, redone, undone } from '../projectSlice';
 import type { AppStore } from '../store';
 import type { ToolName } from '../toolsSlice';
@@ -31,11 +31,24 @@ interface Tap {
   read(scene: FillScene): void;
 }
 
+const controllers = new WeakMap<AppStore, PaperController>();
+
+/** Call before acting on the frame as the user last left it: undoing, copying or leaving it. */
+export function finishMarks(store: AppStore): void {
+  controllers.get(store)?.finishMarks();
+}
+
+export function stepHistory(store: AppStore, step: 'undo' | 'redo'): void {
+  finishMarks(store);
+  store.dispatch(step === 'undo' ? undone() : redone());
+}
+
 /** Joins the hand, the store and the stage. Nothing here goes through React. */
 export class PaperController {
   private touch: Touch | null = null;
   /** The other hand may flip frames during a touch, which still belongs to this one. */
   private touchedFrameId: string | null = null;
+  private lastSample: InputSample | null = null;
   private movingText: TextItem | null = null;
   private shown: unknown[] = [];
   private keptIds = '';
@@ -49,15 +62,25 @@ export class PaperController {
     private readonly supply: FrameSupply,
   ) {
     this.unsubscribe = store.subscribe(() => this.showScene());
+    controllers.set(store, this);
     this.showScene();
   }
 
+  /** Ends a touch where it stands, and applies the taps that still wait for pixels. */
+  finishMarks(): void {
+    const { lastSample } = this;
+    if (lastSample) this.finish((touch) => touch.end(lastSample));
+    this.stage.answerProbesNow();
+  }
+
   dispose(): void {
+    controllers.delete(this.store);
     this.unsubscribe();
     this.supply.setPenDown(false);
   }
 
   handle(intent: HandIntent): void {
+    if ('sample' in intent) this.lastSample = intent.sample;
     switch (intent.type) {
       case 'start':
         return this.start(intent);
@@ -68,9 +91,12 @@ export class PaperController {
       case 'discard':
         return this.finish((touch) => touch.discard?.());
       case 'undo':
-        return void this.store.dispatch(undone());
       case 'redo':
-        return void this.store.dispatch(redone());
+        return stepHistory(this.store, intent.type);
+      // Thumbnails wait for a pinch as they do for the pen.
+      case 'viewMoving':
+      case 'viewSettled':
+        return this.supply.setPenDown(intent.type === 'viewMoving');
     }
   }
 
