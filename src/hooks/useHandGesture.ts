@@ -99,7 +99,6 @@ export function useHandGesture(options: HandGestureOptions): HandGesture {
     [area, hands, height, report, stylusOnly, viewport, width],
   );
 
-  // eslint-disable-next-line react-hooks/refs -- panFor keeps `handle` for later and never calls it
   const gesture = useMemo(() => panFor(handle), [handle]);
 
   const areaRef = useRef<View>(null);

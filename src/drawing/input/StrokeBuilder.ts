@@ -1,8 +1,9 @@
 import type { StrokePoint } from '../../types/frame';
+import type { Point } from '../../types/geometry';
 import type { InputSample, PointerDevice } from '../../types/input';
 import type { PressureFeel } from '../../types/settings';
 import { endCurve, extendCurve, type Curve } from './curve';
-import { steadyKnot, type Knot } from './knots';
+import { steadyKnot, type Knot, type Run } from './knots';
 import { ORDINARY_SPEED, penPressure, speedPressure } from './pressure';
 
 const { sqrt } = Math;
@@ -38,13 +39,16 @@ export class StrokeBuilder {
 
   private readonly options: StrokeOptions;
   private readonly runRadius: number;
-  private readonly samples: InputSample[] = [];
-  private readonly knots: Knot[] = [];
+  private readonly isPen: boolean;
   private readonly curve: Curve;
-  private knotsTraced = 0;
+  private start: Point = { x: 0, y: 0 };
+  private lastKnot: Knot | null = null;
+  /** The last knot that the curve has been given. */
+  private traced: Knot | null = null;
   private hasTip = false;
 
   // The open run: its sums, and the hardest pen reading in it (0 if there was none).
+  private run: Run | null = null;
   private runCount = 0;
   private runX = 0;
   private runY = 0;
@@ -55,6 +59,7 @@ export class StrokeBuilder {
   constructor(options: StrokeOptions) {
     const { device, screenScale } = options;
     this.options = options;
+    this.isPen = device === 'pen';
     this.runRadius = RUN_RADIUS[device] / screenScale;
     this.curve = {
       points: [],
@@ -73,7 +78,7 @@ export class StrokeBuilder {
 
   /** The stroke as a lift would leave it now. Read it afresh after each sample. */
   get points(): StrokePoint[] {
-    if (!this.hasTip && this.runCount > 0) this.traceTip();
+    if (!this.hasTip && this.run) this.traceTip(this.run);
     return this.curve.points;
   }
 
@@ -85,21 +90,21 @@ export class StrokeBuilder {
       this.curve.points.length = this.settled;
       this.hasTip = false;
     }
-    const hasReading = pressure > 0 && this.options.device === 'pen';
+    const hasReading = pressure > 0 && this.isPen;
     if (hasReading) this.lastReading = pressure;
 
-    const { samples, runCount, runRadius } = this;
-    let isRepeat = false;
-    if (runCount > 0) {
-      const last = samples[samples.length - 1];
-      isRepeat = last.x === x && last.y === y;
+    const { run, runCount, runRadius } = this;
+    const isRepeat = run !== null && run.sample.x === x && run.sample.y === y;
+    if (!run) {
+      this.start = sample;
+    } else if (!isRepeat) {
       const offX = x - this.runX / runCount;
       const offY = y - this.runY / runCount;
-      if (!isRepeat && offX * offX + offY * offY > runRadius * runRadius) this.closeRun();
+      if (offX * offX + offY * offY > runRadius * runRadius) this.closeRun(run);
     }
     if (hasReading && pressure > this.runReading) this.runReading = pressure;
     if (isRepeat) return;
-    samples.push(sample);
+    this.run = { sample, earlier: this.run };
     this.runCount++;
     this.runX += x;
     this.runY += y;
@@ -114,17 +119,15 @@ export class StrokeBuilder {
     return points;
   }
 
-  /** The open run as a knot at (x, y). */
-  private knotAt(x: number, y: number): Knot {
-    const { knots, runCount, options } = this;
-    const end = this.samples.length;
+  /** The open run as a knot at (x, y), linked after the last knot. */
+  private knotAt(run: Run, x: number, y: number): Knot {
+    const { lastKnot: before, runCount, options } = this;
     const time = this.runTime / runCount;
     const reading = this.runReading || this.lastReading;
     let gap = 0;
     let speed = ORDINARY_SPEED;
     let pressure = reading ? penPressure(reading, options.feel) : OPENING_PRESSURE;
-    if (knots.length > 0) {
-      const before = knots[knots.length - 1];
+    if (before) {
       gap = sqrt((x - before.x) * (x - before.x) + (y - before.y) * (y - before.y));
       if (!reading) {
         const travel = gap * options.screenScale;
@@ -138,51 +141,51 @@ export class StrokeBuilder {
         pressure = before.pressure + (speedPressure(speed) - before.pressure) * change;
       }
     }
-    return { x, y, pressure, first: end - runCount, end, gap, time, speed };
+    const knot: Knot = { x, y, pressure, run, before, after: null, gap, time, speed };
+    if (before) before.after = knot;
+    return knot;
   }
 
-  private closeRun(): void {
-    const { knots, samples, runCount, curve } = this;
-    knots.push(
-      knots.length === 0
-        ? this.knotAt(samples[0].x, samples[0].y)
-        : this.knotAt(this.runX / runCount, this.runY / runCount),
-    );
+  private closeRun(run: Run): void {
+    const { runCount, curve, traced } = this;
+    if (traced) {
+      this.lastKnot = this.knotAt(run, this.runX / runCount, this.runY / runCount);
+      this.traced = this.traceKnots(curve, traced, false);
+    } else {
+      this.traced = this.lastKnot = this.knotAt(run, this.start.x, this.start.y);
+      extendCurve(curve, this.traced);
+    }
+    this.run = null;
     this.runCount = this.runX = this.runY = this.runTime = this.runReading = 0;
-    this.knotsTraced = this.traceKnots(curve, 2);
     this.settled = curve.points.length;
   }
 
-  /** Traces each waiting knot that has `lookahead` more after it or needs none. Returns the next. */
-  private traceKnots(curve: Curve, lookahead: number): number {
-    const { knots } = this;
+  /** Traces the knots after `from`, and returns the last. Until the end, a slow one waits for two more. */
+  private traceKnots(curve: Curve, from: Knot, toEnd: boolean): Knot {
     const reach = this.runRadius * SMOOTHING_REACH;
-    let index = this.knotsTraced;
-    for (; index < knots.length; index++) {
-      const knot = knots[index];
-      if (!curve.to || knot.gap >= reach) extendCurve(curve, knot);
-      else if (index + lookahead >= knots.length) break;
-      else extendCurve(curve, steadyKnot(knots, index, curve.to, this.samples, reach));
+    let traced = from;
+    for (let knot = from.after; knot; knot = knot.after) {
+      const { after } = knot;
+      if (knot.gap >= reach || (toEnd && !after)) extendCurve(curve, knot);
+      else if (!after || !(toEnd || after.after)) break;
+      else extendCurve(curve, steadyKnot(knot, curve.to ?? traced, after, reach));
+      traced = knot;
     }
-    return index;
+    return traced;
   }
 
   /** Ends a copy of the curve at the newest sample. The next sample takes those points off again. */
-  private traceTip(): void {
-    const { knots, samples } = this;
+  private traceTip(run: Run): void {
+    const { start, traced } = this;
     const curve = { ...this.curve };
-    const start = samples[0];
-    const last = samples[samples.length - 1];
-    const tip = this.knotAt(last.x, last.y);
-    if (knots.length === 0) {
+    const tip = this.knotAt(run, run.sample.x, run.sample.y);
+    if (traced) {
+      this.traceKnots(curve, traced, true);
+    } else {
       if (!this.lastReading) tip.pressure = speedPressure(ORDINARY_SPEED);
-      const slip = Math.hypot(last.x - start.x, last.y - start.y) * this.options.screenScale;
+      const slip = Math.hypot(tip.x - start.x, tip.y - start.y) * this.options.screenScale;
       extendCurve(curve, { x: start.x, y: start.y, pressure: tip.pressure });
       if (slip >= DOT_SLIP) extendCurve(curve, tip);
-    } else {
-      knots.push(tip);
-      if (this.traceKnots(curve, 1) < knots.length) extendCurve(curve, tip);
-      knots.pop();
     }
     endCurve(curve);
     this.hasTip = true;

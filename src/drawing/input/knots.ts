@@ -3,11 +3,17 @@ import type { Point } from '../../types/geometry';
 
 const { sqrt } = Math;
 
-/** The middle of a run of samples that lie close together. */
+/** Samples that lie close together, newest first. Hermes links objects faster than it pushes them. */
+export interface Run {
+  sample: Point;
+  earlier: Run | null;
+}
+
+/** The middle of a run. */
 export interface Knot extends StrokePoint {
-  /** The run is samples[first..end). */
-  first: number;
-  end: number;
+  run: Run;
+  before: Knot | null;
+  after: Knot | null;
   /** How far it is from the knot before. */
   gap: number;
   time: number;
@@ -22,32 +28,28 @@ const TREMOR_TURN = 0.85;
 const MEANT_TURN = 0.35;
 
 /** The sample of a knot's run that lies furthest in the direction (x, y). */
-function outermost(knot: Knot, samples: Point[], x: number, y: number): StrokePoint {
-  let best = samples[knot.first];
-  for (let index = knot.first + 1; index < knot.end; index++) {
-    const sample = samples[index];
+function outermost(knot: Knot, x: number, y: number): StrokePoint {
+  let best = knot.run.sample;
+  for (let run = knot.run.earlier; run; run = run.earlier) {
+    const { sample } = run;
     if ((sample.x - best.x) * x + (sample.y - best.y) * y > 0) best = sample;
   }
   return { x: best.x, y: best.y, pressure: knot.pressure };
 }
 
 /**
- * Where knots[index] belongs once tremor is taken out; `before` is the answer for the knot before.
- * Smoothing fades as the gaps near `reach`: a hand that fast does not tremble. Reads two knots ahead.
+ * Where a knot belongs once tremor is taken out; `before` is the answer for the knot before it.
+ * Smoothing fades as the gaps near `reach`: a hand that fast does not tremble.
  */
 export function steadyKnot(
-  knots: Knot[],
-  index: number,
+  knot: Knot,
   before: StrokePoint,
-  samples: Point[],
+  after: Knot,
   reach: number,
 ): StrokePoint {
-  const knot = knots[index];
-  const after = knots[index + 1];
-
   // Over two knots each way a corner still turns sharply, and tremor no longer does.
-  const behind = knots[index > 1 ? index - 2 : 0];
-  const ahead = knots[index + 2] ?? after;
+  const behind = knot.before?.before ?? before;
+  const ahead = after.after ?? after;
   const inX = knot.x - behind.x;
   const inY = knot.y - behind.y;
   const outX = ahead.x - knot.x;
@@ -59,7 +61,7 @@ export function steadyKnot(
   if (turn <= MEANT_TURN) {
     // Averaging a run cuts a corner short, so go back out to its tip.
     const ratio = inSquared / lengths;
-    return outermost(knot, samples, inX - outX * ratio, inY - outY * ratio);
+    return outermost(knot, inX - outX * ratio, inY - outY * ratio);
   }
 
   const longest = (after.gap > knot.gap ? after.gap : knot.gap) / reach;
