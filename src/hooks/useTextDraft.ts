@@ -1,9 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { AppState, Keyboard } from 'react-native';
-import { shallowEqual } from 'react-redux';
-import { withText } from '../animation/texts';
-import { noteColor } from '../store/paper/Touch';
-import { artEdited } from '../store/projectSlice';
+import { finishText } from '../store/paper/finishText';
 import { toolsChanged } from '../store/toolsSlice';
 import type { TextItem } from '../types/frame';
 import { useAppNavigation } from './useAppNavigation';
@@ -15,23 +12,13 @@ interface TextDraftActions {
   finish(): void;
 }
 
-/** The draft is also finished on leaving its frame, the screen or the app, so none is lost. */
+/** The draft is also finished on leaving its tool, its frame, the screen or the app, so none is lost. */
 export function useTextDraft(frameId: string): TextDraftActions {
   const store = useAppStore();
   const navigation = useAppNavigation();
 
   const finish = useCallback((): void => {
-    const { tools, project } = store.getState();
-    const draft = tools.textDraft;
-    const drawing = project.drawings[frameId];
-    if (!draft) return;
-    const stored = drawing?.texts.find(({ id }) => id === draft.id);
-    const changed = stored ? !shallowEqual(stored, draft) : draft.text.trim() !== '';
-    if (drawing && changed) {
-      store.dispatch(artEdited({ frameId, art: withText(drawing, draft) }));
-      noteColor(store, draft.color);
-    }
-    store.dispatch(toolsChanged({ textDraft: null }));
+    finishText(store, frameId);
     Keyboard.dismiss();
   }, [frameId, store]);
 

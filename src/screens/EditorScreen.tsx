@@ -11,24 +11,31 @@ import { SaveProblemBanner } from '../components/SaveProblemBanner';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { Timeline } from '../components/timeline/Timeline';
 import { space } from '../config/theme';
+import { useAppStore } from '../hooks/useAppStore';
 import { useEditorLayout } from '../hooks/useEditorLayout';
 import { useFrameActions } from '../hooks/useFrameActions';
+import { finishText } from '../store/paper/finishText';
 
 export function EditorScreen(): ReactElement {
   const { rail, wide, low, leftHanded } = useEditorLayout();
   const [panel, setPanel] = useState<EditorPanel | null>(null);
+  const store = useAppStore();
+  const open = (chosen: EditorPanel): void => {
+    finishText(store);
+    setPanel(chosen);
+  };
   // Held here so that a deleted frame can still be brought back after the device is turned.
   const frameActions = useFrameActions();
-  const tools = <ToolBar onOpen={setPanel} />;
-  const options = <ToolOptions onOpen={setPanel} />;
-  const timeline = <Timeline actions={frameActions} onHold={() => setPanel('hold')} />;
+  const tools = <ToolBar onOpen={open} />;
+  const options = <ToolOptions onOpen={open} />;
+  const timeline = <Timeline actions={frameActions} onHold={() => open('hold')} />;
   const across = leftHanded ? styles.rowMirrored : styles.row;
 
   return (
     <ScreenFrame
       testID="editor"
       ground="card"
-      header={<TopBar onOpen={setPanel}>{rail && options}</TopBar>}
+      header={<TopBar onOpen={open}>{rail && options}</TopBar>}
       overlay={<EditorSheets panel={panel} onClose={() => setPanel(null)} />}
     >
       <View style={[styles.fill, across]}>

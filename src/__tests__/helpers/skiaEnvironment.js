@@ -8,5 +8,10 @@ module.exports = class SkiaEnvironment extends PhoneEnvironment {
     this.global.CanvasKit = await loadCanvasKit();
     // CanvasKit checks arrays with instanceof, and silently misreads those of another realm.
     Object.assign(this.global, { Float32Array, Uint32Array });
+    // It refuses a gradient's list of colours for the same reason.
+    const { Shader } = this.global.CanvasKit;
+    const { MakeLinearGradient } = Shader;
+    Shader.MakeLinearGradient = (from, to, colors, ...rest) =>
+      MakeLinearGradient(from, to, [...colors], ...rest);
   }
 };

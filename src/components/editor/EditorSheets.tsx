@@ -16,7 +16,7 @@ interface EditorSheetsProps {
 
 export function EditorSheets({ panel, onClose }: EditorSheetsProps): ReactElement | null {
   const writingOn = useAppSelector(
-    ({ tools, project }) => tools.textDraft && project.currentFrameId,
+    ({ tools, project }) => tools.tool === 'text' && tools.textDraft && project.currentFrameId,
   );
   if (writingOn) return <TextSheet key={writingOn} frameId={writingOn} />;
   const Panel = panel && PANELS[panel];
