@@ -41,7 +41,7 @@ jest.mock('react-native-worklets', () => {
 
 const settle = () => act(() => new Promise((resume) => setTimeout(resume, 100)));
 
-async function drawAndZoom() {
+async function workInEditor() {
   const { store, unmount } = await renderApp();
   fireEvent.press(await screen.findByTestId('gallery-start-drawing'));
   fireEvent.press(await screen.findByTestId('new-project-create'));
@@ -66,6 +66,7 @@ async function drawAndZoom() {
   await settle();
   const [{ strokes }] = Object.values(store.getState().project.drawings);
   const chip = screen.queryByTestId('editor-zoom-reset');
+  await act(async () => getByGestureTestId('timeline-drag').handlers.onStart({ x: 10, y: 10 }));
   unmount();
   await settle();
   return { strokes, chip };
@@ -80,12 +81,12 @@ describe('the app’s worklets', () => {
       ),
     );
 
-  test('all run in the simulated UI runtime as the editor draws and zooms', async () => {
-    const { strokes, chip } = await drawAndZoom();
+  test('all run in the simulated UI runtime as the editor draws, zooms and lifts a frame', async () => {
+    const { strokes, chip } = await workInEditor();
     expect(strokes).toHaveLength(1);
     expect(chip).not.toBeNull();
     expect(globalThis.SkiaViewApi.setJsiProperty).toHaveBeenCalled();
-    // A new worklet that fails here needs a step in drawAndZoom that reaches it.
+    // A new worklet that fails here needs a step in workInEditor that reaches it.
     expect(faults(({ name }) => (ui.ran.has(name) ? [] : ['never ran']))).toEqual([]);
 
     // On the branches not taken, too, they call only worklets that were defined in time.
