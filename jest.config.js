@@ -34,6 +34,8 @@ const release = {
 
 module.exports = {
   testTimeout: 120_000,
+  // On two cores Jest would use one.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [project('ios', ''), project('android', 'screens/'), release],
 };

@@ -14,7 +14,7 @@ const bundleFile = (platform, suffix) => {
 };
 
 beforeAll(() => {
-  const options = `--no-bytecode --source-maps --output-dir ${OUTPUT}`;
+  const options = `--no-bytecode --no-minify --source-maps --output-dir ${OUTPUT}`;
   execFileSync(
     process.execPath,
     `scripts/expo.mjs export --platform ios --platform android ${options}`.split(' '),
