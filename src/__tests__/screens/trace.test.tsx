@@ -6,7 +6,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { makeSurface } from '../../drawing/render/pixels';
 import { entitlementChanged } from '../../store/entitlementSlice';
 import { disk } from '../helpers/phoneFiles';
-import { press } from '../helpers/press';
+import { press } from '../helpers/openEditor';
 import { renderApp } from '../helpers/renderApp';
 
 jest.mock('expo-image-picker', () => ({

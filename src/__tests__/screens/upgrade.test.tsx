@@ -4,7 +4,7 @@ import { testStore } from '../../services/billing/testStore';
 import { selectIsPro } from '../../store/entitlementSlice';
 import { loadCachedEntitlement, watchEntitlement } from '../../store/entitlementSync';
 import { createAppStore } from '../../store/store';
-import { press } from '../helpers/press';
+import { press } from '../helpers/openEditor';
 import { renderApp } from '../helpers/renderApp';
 
 let stopWatching;
