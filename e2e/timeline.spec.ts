@@ -52,6 +52,13 @@ test('a finger holds a frame at the edge, and the strip scrolls it far away', as
   await finger('touchEnd');
   await expect(page.getByTestId('timeline-position')).toHaveText(`3/${count}`);
 
+  // Without the hold, a finger scrolls.
+  await finger('touchStart', { x: 280, y });
+  for (const along of [240, 160, 80, 79]) await finger('touchMove', { x: along, y });
+  await expect(page.getByLabel('Frame 1', { exact: true })).not.toBeInViewport();
+  await finger('touchEnd');
+  await expect(page.getByTestId('timeline-position')).toHaveText(`3/${count}`);
+
   await page.setViewportSize({ width: 844, height: 390 });
   await press(page, 'timeline-previous');
   await finger('touchStart', await middleOf(page, 'Frame 2'));

@@ -11,7 +11,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** For a field that stands beside its own caption. A screen reader still says the label. */
   labelHidden?: boolean;
   error?: string;
-  /** Controls in the field's row. The error runs under all of them. */
+  /** Controls in the field's row. The error runs across them all. */
   before?: ReactNode;
   after?: ReactNode;
   /** Just wide enough for a number. */
@@ -34,6 +34,12 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       {!labelHidden && <UiText variant="smallStrong">{label}</UiText>}
+      {/* Above, since under a field at a sheet's lower edge it would be out of sight. */}
+      {error !== undefined && (
+        <UiText role="alert" variant="small" color="danger" testID={`${inputProps.testID}-error`}>
+          {error}
+        </UiText>
+      )}
       <View style={styles.row}>
         {before}
         <TextInput
@@ -57,11 +63,6 @@ export function TextField({
         />
         {after}
       </View>
-      {error !== undefined && (
-        <UiText role="alert" variant="small" color="danger" testID={`${inputProps.testID}-error`}>
-          {error}
-        </UiText>
-      )}
     </View>
   );
 }

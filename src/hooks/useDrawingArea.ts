@@ -10,6 +10,7 @@ import { useProjectSession } from '../context/ProjectSessionContext';
 import { fittedViewport, placePaper } from '../drawing/input/viewport';
 import { Stage } from '../drawing/stage/Stage';
 import { snapToPixels } from '../drawing/stage/views';
+import { whenHandsFree } from '../store/paper/heldHands';
 import { finishMarks, PaperController } from '../store/paper/PaperController';
 import type { Placement, Size, Viewport } from '../types/geometry';
 import type { HandIntent } from '../types/input';
@@ -85,7 +86,7 @@ export function useDrawingArea(paper: Size): DrawingAreaModel {
 
   const onIntent = (intent: HandIntent): void => {
     if (intent.type === 'viewSettled') settle(viewport.get());
-    running.current?.controller.handle(intent);
+    whenHandsFree(store, () => running.current?.controller.handle(intent));
   };
   const hands = useHandGesture({ paper, area, viewport, stylusOnly, onIntent });
 

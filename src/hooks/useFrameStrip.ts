@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { Ref } from 'react';
-import type { FlatList, FlatListProps, PointerEvent, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import type { PanGesture } from 'react-native-gesture-handler';
+import type { FlatList, FlatListProps, View } from 'react-native';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import type { ComposedGesture, PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 import { tapFeedback } from '../services/haptics';
-import { holdTouchScroll } from '../services/touchScroll';
+import { holdTouchScroll, MOUSE_DRAGS_AT_ONCE } from '../services/touchScroll';
 import { frameMoved, frameSelected } from '../store/projectSlice';
 import { clamp } from '../utils/numbers';
 import { edgeScroll, offsetShowing, SLOT, slotAt } from '../utils/stripGeometry';
@@ -26,8 +26,8 @@ interface FrameStrip {
   drag: FrameDrag | null;
   /** Where the dragging hand is, along the visible strip. */
   handAt: SharedValue<number>;
-  gesture: PanGesture;
-  viewProps: { ref: Ref<View>; onPointerMove(event: PointerEvent): void };
+  gesture: ComposedGesture;
+  viewRef: Ref<View>;
   listRef: Ref<FlatList<string>>;
   listProps: Pick<FlatListProps<string>, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
 }
@@ -38,8 +38,6 @@ export function useFrameStrip(vertical: boolean): FrameStrip {
   const frameIds = useAppSelector(({ project }) => project.project?.frameOrder ?? NO_FRAMES);
   const current = useAppSelector(({ project }) => frameIds.indexOf(project.currentFrameId ?? ''));
   const [drag, setDrag] = useState<FrameDrag | null>(null);
-  // A mouse cannot scroll by dragging, so it need not wait to pick a frame up.
-  const [mouse, setMouse] = useState(false);
   const view = useRef<View>(null);
   const list = useRef<FlatList<string>>(null);
   const strip = useRef({ offset: 0, length: 0 });
@@ -94,39 +92,41 @@ export function useFrameStrip(vertical: boolean): FrameStrip {
   );
 
   const gesture = useMemo(() => {
-    const pan = Gesture.Pan().withTestId('timeline-drag').runOnJS(true);
-    return pan
-      .activateAfterLongPress(mouse ? 0 : LONG_PRESS_MS)
-      .onBegin((event) => (handPosition.current = event[axis]))
-      .onStart((event) => {
-        const position = strip.current.offset + handPosition.current;
-        if (position >= count * SLOT) return;
-        const from = slotAt(position, count);
-        hand.current = { from, to: from };
-        setDrag(hand.current);
-        follow(event[axis]);
-        tapFeedback();
-      })
-      .onUpdate((event) => follow(event[axis]))
-      .onFinalize((_, dropped) => {
-        const held = hand.current;
-        hand.current = null;
-        setDrag(null);
-        if (!held || !dropped) return;
-        store.dispatch(frameSelected(frameIds[held.from]));
-        if (held.to !== held.from) store.dispatch(frameMoved({ from: held.from, to: held.to }));
-      });
-  }, [axis, count, follow, frameIds, mouse, store]);
+    const dragFor = (only?: PointerType): PanGesture =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .onBegin((event) => (handPosition.current = event[axis]))
+        .onStart((event) => {
+          if (only !== undefined && event.pointerType !== only) return;
+          const position = strip.current.offset + handPosition.current;
+          if (position >= count * SLOT) return;
+          const from = slotAt(position, count);
+          hand.current = { from, to: from };
+          setDrag(hand.current);
+          follow(event[axis]);
+          tapFeedback();
+        })
+        .onUpdate((event) => follow(event[axis]))
+        .onEnd((_, dropped) => {
+          const held = hand.current;
+          hand.current = null;
+          setDrag(null);
+          if (!held || !dropped) return;
+          store.dispatch(frameSelected(frameIds[held.from]));
+          if (held.to !== held.from) store.dispatch(frameMoved({ from: held.from, to: held.to }));
+        });
+    return Gesture.Race(
+      dragFor().withTestId('timeline-drag').activateAfterLongPress(LONG_PRESS_MS),
+      dragFor(PointerType.MOUSE).enabled(MOUSE_DRAGS_AT_ONCE),
+    );
+  }, [axis, count, follow, frameIds, store]);
 
   return {
     frameIds,
     drag,
     handAt,
     gesture,
-    viewProps: {
-      ref: view,
-      onPointerMove: ({ nativeEvent }) => setMouse(nativeEvent.pointerType === 'mouse'),
-    },
+    viewRef: view,
     listRef: list,
     listProps: {
       onScroll: ({ nativeEvent }) => (strip.current.offset = nativeEvent.contentOffset[axis]),

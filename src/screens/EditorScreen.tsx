@@ -13,7 +13,7 @@ import { Timeline } from '../components/timeline/Timeline';
 import { space } from '../config/theme';
 import { useAppStore } from '../hooks/useAppStore';
 import { useEditorLayout } from '../hooks/useEditorLayout';
-import { useFrameActions } from '../hooks/useFrameActions';
+import { useTimelineActions } from '../hooks/useTimelineActions';
 import { finishText } from '../store/paper/finishText';
 
 export function EditorScreen(): ReactElement {
@@ -25,7 +25,7 @@ export function EditorScreen(): ReactElement {
     setPanel(chosen);
   };
   // Held here so that a deleted frame can still be brought back after the device is turned.
-  const frameActions = useFrameActions();
+  const frameActions = useTimelineActions();
   const tools = <ToolBar onOpen={open} />;
   const options = <ToolOptions onOpen={open} />;
   const timeline = <Timeline actions={frameActions} onHold={() => open('hold')} />;

@@ -1,5 +1,8 @@
 import type { View } from 'react-native';
 
+/** In a browser a mouse cannot scroll by dragging, so it need not wait to pick something up. */
+export const MOUSE_DRAGS_AT_ONCE: boolean = true;
+
 /** A browser would take a dragging finger for a scroll, and cancel the drag. */
 export function holdTouchScroll(view: View, isHeld: () => boolean): () => void {
   const element = view as unknown as HTMLElement;

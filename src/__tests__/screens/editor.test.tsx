@@ -4,6 +4,7 @@ import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { UNDO_REMOVE_MS } from '../../hooks/useFrameActions';
 import { RootStack } from '../../RootStack';
+import { ProjectShelf } from '../../services/storage/ProjectShelf';
 import { artEdited } from '../../store/projectSlice';
 import { toolsChanged } from '../../store/toolsSlice';
 import { openEditor, press, step, wait, withFakeTimers } from '../helpers/openEditor';
@@ -19,6 +20,21 @@ function enter(testId, text) {
   fireEvent(screen.getByTestId(testId), 'submitEditing');
 }
 
+async function layOutPaper() {
+  const layout = { width: 300, height: 300 };
+  fireEvent(screen.getByLabelText('Drawing paper'), 'layout', { nativeEvent: { layout } });
+  await wait(2000);
+}
+
+async function touch(handler, x) {
+  const changedTouches = [{ id: 0, x, y: 150 }];
+  getByGestureTestId('editor-hands').handlers[handler]({
+    changedTouches,
+    pointerType: PointerType.TOUCH,
+  });
+  await wait(50);
+}
+
 test('a stroke renders nothing and leaves the store alone until the lift', async () => {
   const onRender = jest.fn();
   const { store, state } = await openEditor(
@@ -27,17 +43,7 @@ test('a stroke renders nothing and leaves the store alone until the lift', async
       <RootStack />
     </Profiler>,
   );
-  const layout = { width: 300, height: 300 };
-  fireEvent(screen.getByLabelText('Drawing paper'), 'layout', { nativeEvent: { layout } });
-  await wait(2000);
-  const touch = async (handler, x) => {
-    const changedTouches = [{ id: 0, x, y: 150 }];
-    getByGestureTestId('editor-hands').handlers[handler]({
-      changedTouches,
-      pointerType: PointerType.TOUCH,
-    });
-    await wait(50);
-  };
+  await layOutPaper();
 
   const onAction = jest.fn();
   store.subscribe(onAction);
@@ -66,6 +72,19 @@ describe('the timeline', () => {
     expect(position()).toHaveTextContent('3/4');
     expect(state().drawings[state().currentFrameId].strokes).toEqual([]);
     expect(state().project.frameOrder[3]).toBe(frameIds[1]);
+  });
+
+  test('a stroke begun while Add still checks for room lands on the new frame', async () => {
+    const { state } = await openEditor();
+    await layOutPaper();
+    const slowAnswer = () => new Promise((answer) => setTimeout(() => answer(false), 80));
+    jest.spyOn(ProjectShelf.prototype, 'isAlmostFull').mockImplementationOnce(slowAnswer);
+    fireEvent.press(screen.getByTestId('timeline-add'));
+    await touch('onTouchesDown', 50);
+    for (const x of [100, 150, 200]) await touch('onTouchesMove', x);
+    await touch('onTouchesUp', 200);
+    const { project, drawings } = state();
+    expect(project.frameOrder.map((id) => drawings[id].strokes.length)).toEqual([0, 1]);
   });
 
   test('offers a deleted frame back for a while, and keeps the last frame', async () => {

@@ -11,11 +11,10 @@ interface FrameStripProps {
 }
 
 export function FrameStrip({ vertical }: FrameStripProps): ReactElement {
-  const { frameIds, drag, handAt, gesture, viewProps, listRef, listProps } =
-    useFrameStrip(vertical);
+  const { frameIds, drag, handAt, gesture, viewRef, listRef, listProps } = useFrameStrip(vertical);
   return (
     <GestureDetector gesture={gesture} touchAction={vertical ? 'pan-y' : 'pan-x'}>
-      <View {...viewProps} collapsable={false} style={vertical ? styles.column : styles.row}>
+      <View ref={viewRef} collapsable={false} style={vertical ? styles.column : styles.row}>
         <FlatList
           {...listProps}
           ref={listRef}
