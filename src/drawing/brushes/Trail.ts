@@ -4,15 +4,16 @@ import { clamp } from '../../utils/numbers';
 import type { Brush } from './Brush';
 import type { Dab } from './dabs';
 import { thinnestRadius } from './outline/nibPolygon';
-import { nextBend } from './nextBend';
+import { nextBendFor } from './nextBend';
+import type { NextBend } from './nextBend';
 import { appendInSteps } from './strokePaths';
 
 const STEPS_PER_TAPER = 10;
 const POINT_RADIUS = 0.35;
 
 interface Station extends StrokePoint {
-  /** The distance from the start of the stroke. */
-  along: number;
+  /** The distance from the start of the stroke, which only a tapering brush needs. */
+  along?: number;
 }
 
 /**
@@ -27,6 +28,9 @@ export class Trail {
 
   private readonly taper: number;
   private readonly thinnest: number;
+  /** In view pixels, at half pressure. */
+  private readonly radius: number;
+  private readonly nextBend: NextBend;
   /** The last settled point that was kept; -1 before the first. */
   private bend = -1;
   /** Settled, but near enough to the end that its taper still decides their width. */
@@ -34,13 +38,15 @@ export class Trail {
 
   constructor(
     private readonly brush: Brush,
-    private readonly size: number,
+    size: number,
     private readonly view: RasterView,
     /** Scales every radius, for drawing a textured brush's fringe or only its core. */
-    private readonly share = 1,
+    share = 1,
   ) {
     this.taper = brush.taperLength?.(size) ?? 0;
     this.thinnest = thinnestRadius(brush.nib, size, view.scale);
+    this.radius = (size * share * view.scale) / 2;
+    this.nextBend = nextBendFor(size, view.scale);
   }
 
   advance(points: StrokePoint[], settled: number): void {
@@ -48,12 +54,14 @@ export class Trail {
     const settledLength = lengthOf(this.waiting);
     if (settledLength >= this.taper * 2) {
       // The last one stays, to measure the next from.
+      const { waiting, fixed } = this;
+      const last = waiting.length - 1;
+      const limit = settledLength - this.taper;
       let count = 0;
-      const last = this.waiting.length - 1;
-      while (count < last && this.waiting[count].along <= settledLength - this.taper) {
-        this.fixed.push(this.dabAt(this.waiting[count++], settledLength));
+      for (let write = fixed.length; count < last && (waiting[count].along ?? 0) <= limit;) {
+        fixed[write++] = this.dabAt(waiting[count++], settledLength);
       }
-      this.waiting = this.waiting.slice(count);
+      this.waiting = waiting.slice(count);
     }
     const rest = this.waiting.slice();
     this.walk(rest, points, points.length, true);
@@ -63,35 +71,40 @@ export class Trail {
 
   /** Appends the bends among the first `count` points, and returns the index of the last. */
   private walk(stations: Station[], points: StrokePoint[], count: number, toEnd: boolean): number {
+    const { nextBend, taper } = this;
     let bend = this.bend;
     while (bend < count - 1) {
-      const next = bend < 0 ? 0 : nextBend(points, bend, count, this.size, this.view.scale);
+      const next = bend < 0 ? 0 : nextBend(points, bend, count);
       if (bend >= 0 && next === count - 1 && !toEnd) break;
-      this.append(stations, points[next]);
+      if (taper === 0 || bend < 0) stations[stations.length] = points[next];
+      else this.appendMeasured(stations, points[next]);
       bend = next;
     }
     return bend;
   }
 
-  private append(stations: Station[], point: StrokePoint): void {
-    const from: Station | undefined = stations[stations.length - 1];
-    if (!from || this.taper === 0) {
-      stations.push({ x: point.x, y: point.y, pressure: point.pressure, along: 0 });
-      return;
-    }
+  private appendMeasured(stations: Station[], point: StrokePoint): void {
+    const from = stations[stations.length - 1];
     const steps: StrokePoint[] = [];
     appendInSteps(steps, from, point, this.taper / STEPS_PER_TAPER);
     for (const { x, y, pressure } of steps) {
-      stations.push({ x, y, pressure, along: from.along + Math.hypot(x - from.x, y - from.y) });
+      stations.push({
+        x,
+        y,
+        pressure,
+        along: (from.along ?? 0) + Math.hypot(x - from.x, y - from.y),
+      });
     }
   }
 
   private dabAt(station: Station, length: number): Dab {
     const { scale, x, y } = this.view;
-    const pressure = station.pressure >= 0 ? Math.min(1, station.pressure) : 0;
-    const width = this.size * this.brush.widthAt(pressure) * this.share;
-    let radius = Math.max(this.thinnest, (width * scale) / 2);
-    if (this.taper > 0) radius += (POINT_RADIUS - radius) * this.pointedness(station.along, length);
+    const given = station.pressure;
+    const pressure = given > 1 ? 1 : given >= 0 ? given : 0;
+    let radius = this.radius * this.brush.widthAt(pressure);
+    if (radius < this.thinnest) radius = this.thinnest;
+    if (this.taper > 0)
+      radius += (POINT_RADIUS - radius) * this.pointedness(station.along ?? 0, length);
     return { x: station.x * scale - x, y: station.y * scale - y, radius, pressure };
   }
 

@@ -7,35 +7,32 @@ const MOST_POINTS_SKIPPED = 24;
 // Pressure also sets a textured brush's tone, so it counts even when the brush is thin.
 const LEAST_PRESSURE_WEIGHT = 6;
 
-/**
- * The furthest point that a straight sweep from `from` can reach with no visible error. Slow
- * strokes hold many points to a pixel, and sweeping each would only cost time.
- */
-export function nextBend(
-  points: StrokePoint[],
-  from: number,
-  count: number,
-  size: number,
-  scale: number,
-): number {
-  const start = points[from];
+/** The furthest of the first `count` points that a straight sweep from `from` can reach. */
+export type NextBend = (points: StrokePoint[], from: number, count: number) => number;
+
+/** Slow strokes hold many points to a pixel, and sweeping each would only cost time. */
+export function nextBendFor(size: number, scale: number): NextBend {
   const weight = Math.max(LEAST_PRESSURE_WEIGHT, (size * scale) / 4) / scale;
   const allowed = (TOLERANCE / scale) ** 2;
   const longest = (LONGEST_SKIP / scale) ** 2;
-  const last = Math.min(count - 1, from + MOST_POINTS_SKIPPED);
-  for (let index = from + 2; index <= last; index++) {
-    const end = points[index];
-    const dx = end.x - start.x;
-    const dy = end.y - start.y;
-    if (
-      dx * dx + dy * dy > longest ||
-      squaredError(start, end, points[index - 1], weight) > allowed ||
-      squaredError(start, end, points[(from + index) >> 1], weight) > allowed
-    ) {
-      return index - 1;
+  return (points, from, count) => {
+    const start = points[from];
+    const last = from + MOST_POINTS_SKIPPED < count ? from + MOST_POINTS_SKIPPED : count - 1;
+    for (let index = from + 2; index <= last; index++) {
+      const end = points[index];
+      const dx = end.x - start.x;
+      const dy = end.y - start.y;
+      const middle = (from + index) >> 1;
+      if (
+        dx * dx + dy * dy > longest ||
+        squaredError(start, end, points[index - 1], weight) > allowed ||
+        (middle < index - 1 && squaredError(start, end, points[middle], weight) > allowed)
+      ) {
+        return index - 1;
+      }
     }
-  }
-  return last;
+    return last;
+  };
 }
 
 /** From a point to a segment, with weighted pressure as a third axis. */

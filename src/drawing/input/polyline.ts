@@ -21,12 +21,12 @@ export interface Polyline {
 }
 
 export function keepPoint(line: Polyline, point: StrokePoint): void {
-  const { precision } = line;
-  line.points.push({
+  const { precision, points } = line;
+  points[points.length] = {
     x: round(point.x * precision) / precision,
     y: round(point.y * precision) / precision,
     pressure: round(point.pressure * 100) / 100,
-  });
+  };
   line.kept = point;
   line.spent = 0;
 }

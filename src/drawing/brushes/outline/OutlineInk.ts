@@ -133,9 +133,9 @@ export class OutlineInk implements InkMedium {
   private outline(piece: Piece): SkPath {
     const corners = sweepOutline(piece, this.nib);
     // On the web this is far quicker than Path.Polygon.
-    const builder = Skia.PathBuilder.Make().moveTo(corners[0].x, corners[0].y);
-    for (let index = 1; index < corners.length; index++) {
-      builder.lineTo(corners[index].x, corners[index].y);
+    const builder = Skia.PathBuilder.Make().moveTo(corners[0], corners[1]);
+    for (let index = 2; index < corners.length; index += 2) {
+      builder.lineTo(corners[index], corners[index + 1]);
     }
     const path = builder.close().build();
     builder.dispose();

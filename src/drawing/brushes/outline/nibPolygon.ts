@@ -1,8 +1,12 @@
 import { clamp } from '../../../utils/numbers';
 import type { Nib } from '../Brush';
 
-/** A convex nib of radius 1. Edge `i` runs from corner `i` to the next. */
+/**
+ * A convex nib of radius 1. Edge `i` runs from corner `i` to the next. The arrays go round several
+ * times, so that walking along them needs no remainders.
+ */
 export interface NibPolygon {
+  corners: number;
   x: number[];
   y: number[];
   /** Each edge's outward normal, and its distance from the middle times the normal's length. */
@@ -13,6 +17,7 @@ export interface NibPolygon {
 
 // Thinner lines break up: one paper pixel, or this much of a pixel in a thumbnail.
 const THINNEST_IN_VIEW = 0.6;
+const TURNS = 6;
 const polygons = new Map<string, NibPolygon>();
 
 /** A small flat nib is made rounder, so that its thin side still shows. */
@@ -36,7 +41,8 @@ export function nibPolygon(nib: Nib, size: number, scale: number): NibPolygon {
 function superellipse({ angle, thickness, squareness }: Nib, corners: number): NibPolygon {
   const cos = Math.cos((angle * Math.PI) / 180);
   const sin = -Math.sin((angle * Math.PI) / 180);
-  const outline = Array.from({ length: corners }, (_, index) => {
+  const outline = Array.from({ length: TURNS * corners }, (_, place) => {
+    const index = place % corners;
     const long = Math.cos((2 * Math.PI * index) / corners);
     const short = Math.sin((2 * Math.PI * index) / corners);
     const norm = (Math.abs(long) ** squareness + Math.abs(short) ** squareness) ** (1 / squareness);
@@ -48,5 +54,5 @@ function superellipse({ angle, thickness, squareness }: Nib, corners: number): N
   const normalX = y.map((value, index) => y[(index + 1) % corners] - value);
   const normalY = x.map((value, index) => value - x[(index + 1) % corners]);
   const offset = x.map((value, index) => value * normalX[index] + y[index] * normalY[index]);
-  return { x, y, normalX, normalY, offset };
+  return { corners, x, y, normalX, normalY, offset };
 }
