@@ -187,8 +187,8 @@ export function* growing(samples: InputSample[]): Iterable<[StrokePoint[], numbe
   }
 }
 
-/** Skia antialiases an edge differently when a clip cuts it, most where two edges cross. */
+/** A live outline is put together from pieces, which shades some edge pixels a little apart. */
 export function expectSameButForAntialiasing(differences: number[], totalInk: number) {
   expect(differences.filter((difference) => difference > 0.25).length).toBeLessThan(4);
-  expect(sum(differences)).toBeLessThan(totalInk * 0.01);
+  expect(sum(differences)).toBeLessThan(totalInk * 0.005);
 }

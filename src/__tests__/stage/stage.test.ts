@@ -96,9 +96,9 @@ test.each(BRUSH_STYLES)(
     rig.stage.endStroke(commit);
     await rig.settled();
     expect(rig.art().strokes).toHaveLength(21);
-    // Skia antialiases a path a little differently under each clip, so an outline's edge may vary.
+    // A live outline is put together from pieces, which may shade an edge pixel by up to 6%.
     const isOutline = ['pen', 'ink', 'fountain', 'marker'].includes(brushStyle);
-    expect(worstDifference(live, rig.pixels())).toBeLessThanOrEqual(isOutline ? 48 : ROUNDING + 1);
+    expect(worstDifference(live, rig.pixels())).toBeLessThanOrEqual(isOutline ? 16 : ROUNDING + 1);
   },
 );
 

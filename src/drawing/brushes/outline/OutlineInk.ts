@@ -1,7 +1,6 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
-import type { SkCanvas, SkPaint, SkPath, SkSurface } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia';
 import type { Box, Point, RasterView } from '../../../types/geometry';
-import { runAtOnce } from '../../../utils/steps';
 import type { Steps } from '../../../utils/steps';
 import { makeSurface } from '../../render/pixels';
 import type { Brush } from '../Brush';
@@ -11,13 +10,14 @@ import type { Dab } from '../dabs';
 import type { InkMedium } from '../InkMedium';
 import { nibPolygon } from './nibPolygon';
 import type { NibPolygon } from './nibPolygon';
-import { pieceOf, sweepOutline } from './sweepOutline';
+import { pieceOf, piecesOf, sweepOutline } from './sweepOutline';
 import type { Piece } from './sweepOutline';
 
 /** Steps to a path. A live stroke redraws only its last path; earlier ones are kept as pixels. */
 export const PIECE = 32;
 const LONGEST_PATH = 200;
 const TILE = 128;
+const TILE_SIZE = { width: TILE, height: TILE };
 
 interface Tile extends Point {
   surface: SkSurface;
@@ -56,7 +56,7 @@ export class OutlineInk implements InkMedium {
     }
     this.color.setBlendMode(blendMode);
     this.color.setAlphaf(this.opacity);
-    if (!needsTiles) yield* this.fillPieces(canvas, dabs, 0, isTranslucent ? LONGEST_PATH : PIECE);
+    if (!needsTiles) yield* this.fillPieces(canvas, dabs, isTranslucent ? LONGEST_PATH : PIECE);
     for (const tile of this.tiles.values()) {
       this.drawTile(canvas, tile);
       yield;
@@ -83,7 +83,9 @@ export class OutlineInk implements InkMedium {
       const tile = this.tiles.get(key);
       if (tile) this.drawTile(canvas, tile);
     });
-    runAtOnce(this.fillPieces(canvas, this.rest, Math.min(1, this.kept), PIECE));
+    for (const piece of piecesOf(this.rest, Math.min(1, this.kept), PIECE)) {
+      this.withImageOf(piece, (image, { x, y }) => canvas.drawImage(image, x, y));
+    }
     canvas.restoreToCount(depth);
   }
 
@@ -93,35 +95,36 @@ export class OutlineInk implements InkMedium {
     this.tiles.clear();
   }
 
-  private *fillPieces(canvas: SkCanvas, dabs: Dab[], from: number, steps: number): Steps {
-    for (let start = from; start < Math.max(1, dabs.length - 1); start += steps) {
-      const piece = pieceOf(dabs, start, steps);
+  private *fillPieces(canvas: SkCanvas, dabs: Dab[], steps: number): Steps {
+    for (const piece of piecesOf(dabs, 0, steps)) {
       if (!dabBounds(piece.dabs, this.view)) continue;
-      const path = this.outline(piece);
-      canvas.drawPath(path, this.color);
-      path.dispose();
+      this.fill(canvas, piece);
       yield;
     }
   }
 
-  private keep(piece: Piece): void {
+  /** Lends a piece as an image. Under a clip, Skia would antialias it unlike the finished stroke. */
+  private withImageOf(piece: Piece, read: (image: SkImage, bounds: Box) => void): void {
     const bounds = dabBounds(piece.dabs, this.view);
     if (!bounds) return;
-    const path = this.outline(piece);
-    forEachCell(bounds, TILE, (key, x, y) => {
-      const tile = this.tiles.get(key) ?? {
-        x,
-        y,
-        surface: makeSurface({ width: TILE, height: TILE }),
-      };
-      this.tiles.set(key, tile);
-      const canvas = tile.surface.getCanvas();
-      canvas.save();
-      canvas.translate(-x, -y);
-      canvas.drawPath(path, this.color);
-      canvas.restore();
-    });
-    path.dispose();
+    const surface = makeSurface(bounds);
+    const canvas = surface.getCanvas();
+    canvas.translate(-bounds.x, -bounds.y);
+    this.fill(canvas, piece);
+    const image = surface.makeImageSnapshot();
+    read(image, bounds);
+    image.dispose();
+    surface.dispose();
+  }
+
+  private keep(piece: Piece): void {
+    this.withImageOf(piece, (image, bounds) =>
+      forEachCell(bounds, TILE, (key, x, y) => {
+        const tile = this.tiles.get(key) ?? { x, y, surface: makeSurface(TILE_SIZE) };
+        this.tiles.set(key, tile);
+        tile.surface.getCanvas().drawImage(image, bounds.x - x, bounds.y - y);
+      }),
+    );
   }
 
   private drawTile(canvas: SkCanvas, { x, y, surface }: Tile): void {
@@ -130,7 +133,7 @@ export class OutlineInk implements InkMedium {
     image.dispose();
   }
 
-  private outline(piece: Piece): SkPath {
+  private fill(canvas: SkCanvas, piece: Piece): void {
     const corners = sweepOutline(piece, this.nib);
     // On the web this is far quicker than Path.Polygon.
     const builder = Skia.PathBuilder.Make().moveTo(corners[0], corners[1]);
@@ -138,7 +141,8 @@ export class OutlineInk implements InkMedium {
       builder.lineTo(corners[index], corners[index + 1]);
     }
     const path = builder.close().build();
+    canvas.drawPath(path, this.color);
+    path.dispose();
     builder.dispose();
-    return path;
   }
 }

@@ -106,3 +106,12 @@ export function pieceOf(dabs: Dab[], start: number, steps: number): Piece {
   const end = start + steps + 1;
   return { dabs: dabs.slice(start, end), before: dabs[start - 1], continues: end < dabs.length };
 }
+
+/** The dabs from `from` on, `steps` steps to a piece. A lone dab is a piece too. */
+export function piecesOf(dabs: Dab[], from: number, steps: number): Piece[] {
+  const pieces: Piece[] = [];
+  for (let start = from; start < Math.max(1, dabs.length - 1); start += steps) {
+    pieces.push(pieceOf(dabs, start, steps));
+  }
+  return pieces;
+}
