@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { AppState, Keyboard } from 'react-native';
+import { useProjectSession } from '../context/ProjectSessionContext';
 import { finishText } from '../store/paper/finishText';
 import { toolsChanged } from '../store/toolsSlice';
 import type { TextItem } from '../types/frame';
@@ -15,6 +16,7 @@ interface TextDraftActions {
 /** The draft is also finished on leaving its tool, its frame, the screen or the app, so none is lost. */
 export function useTextDraft(frameId: string): TextDraftActions {
   const store = useAppStore();
+  const { saveNow } = useProjectSession();
   const navigation = useAppNavigation();
 
   const finish = useCallback((): void => {
@@ -23,7 +25,11 @@ export function useTextDraft(frameId: string): TextDraftActions {
   }, [frameId, store]);
 
   useEffect(() => {
-    const app = AppState.addEventListener('change', (state) => state === 'background' && finish());
+    const app = AppState.addEventListener('change', (state) => {
+      if (state !== 'background') return;
+      finish();
+      void saveNow();
+    });
     const stops = [
       navigation.addListener('blur', finish),
       navigation.addListener('beforeRemove', finish),
@@ -33,7 +39,7 @@ export function useTextDraft(frameId: string): TextDraftActions {
       stops.forEach((stop) => stop());
       finish();
     };
-  }, [finish, navigation]);
+  }, [finish, navigation, saveNow]);
 
   return {
     finish,

@@ -45,6 +45,8 @@ export interface Fill extends Mark {
   maskPath: string;
   /** Where the mask lies on the paper. */
   bounds: Box;
+  /** Parts that the mask covers fully, which are quicker to paint as rectangles. */
+  solid?: Box[];
   /** A fill of `paper` lies under the line art; a fill of `ink` recolours it. */
   target: 'paper' | 'ink';
 }

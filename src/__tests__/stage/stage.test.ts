@@ -28,9 +28,9 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-function freshPixels() {
+function freshPixels(art = rig.art()) {
   const options = { view: rig.view(), masks: rig.masks, background: '#FFFFFF' };
-  const image = runAtOnce(renderFrame(rig.art(), options));
+  const image = runAtOnce(renderFrame(art, options));
   const pixels = readRgba(image);
   image.dispose();
   return pixels;
@@ -270,4 +270,46 @@ test('a stroke that is cut short is kept, and the rest of its touch marks nothin
   rig.move([900, 900]);
   rig.up([900, 900]);
   expect(rig.art().strokes.map(({ points }) => points.at(-1))).toMatchObject([{ x: 300, y: 100 }]);
+});
+
+describe('a text on the paper', () => {
+  const text = { id: 't', order: 1, text: 'I', x: 540, y: 500, rotation: 0, fontSize: 80 };
+  beforeEach(() => {
+    rig = paperRig({ arts: [{ strokes: [], fills: [], texts: [{ ...text, color: '#000000' }] }] });
+  });
+
+  test('cannot be picked up again once it is erased', () => {
+    rig.choose({ tool: 'eraser' });
+    [470, 500, 530].forEach((y) => rig.touch(line(y)));
+    rig.choose({ tool: 'text' });
+    rig.touch([[540, 500]]);
+    expect(rig.store.getState().tools.textDraft.text).toBe('');
+  });
+
+  test('keeps a colour that the fill gave it when it is moved', async () => {
+    rig.choose({ tool: 'fill', color: '#FF0000' });
+    rig.touch([[540, 500]]);
+    await rig.settled();
+    rig.choose({ tool: 'text' });
+    rig.touch([
+      [540, 500],
+      [600, 600],
+      [740, 700],
+    ]);
+    await rig.settled();
+    expect(rig.colorAt(740, 700)).toEqual(RED);
+  });
+});
+
+test.each([0.5, 1, 2.7, 8])('at zoom %s a fill’s solid boxes change no pixel', async (zoom) => {
+  rig = paperRig({ arts: [doodleArt(12)] });
+  rig.choose({ tool: 'fill', color: '#3366CC' });
+  rig.touch([[5, 5]]);
+  rig.look({ zoom, center: { x: 400, y: 420 } });
+  await rig.settled();
+  const [fill] = rig.art().fills;
+  const covered = fill.solid.reduce((area, { width, height }) => area + width * height, 0);
+  expect(covered).toBeGreaterThan(0.7 * 1080 * 1080);
+  const plain = { ...rig.art(), fills: [{ ...fill, solid: undefined }] };
+  expect(worstDifference(freshPixels(), freshPixels(plain))).toBeLessThanOrEqual(1);
 });

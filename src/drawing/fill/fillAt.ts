@@ -4,10 +4,12 @@ import { artOf, nextOrder } from '../../animation/frames';
 import type { Fill, FrameArt } from '../../types/frame';
 import type { Point } from '../../types/geometry';
 import { newId } from '../../utils/ids';
+import { textAt } from '../render/text';
 import { colorAt } from './colorAt';
 import type { FillScene } from './FillScene';
 import { inkMaskAt, paperMaskAt } from './maskAt';
 import type { Mask } from './Picture';
+import { solidBoxes } from './solidBoxes';
 import { targetAt } from './targetAt';
 import { fillShowingAt, showsAlike } from './visibleFill';
 
@@ -27,10 +29,18 @@ export function fillAt(
   const old = fillShowingAt(scene, tap, target);
   const present = target === 'ink' ? colorAt(scene, tap) : old?.color;
   if (present?.toUpperCase() === color.toUpperCase()) return null;
+  const { art, masks } = scene;
+  // A text takes the colour itself, and so keeps it when it is moved or retyped.
+  const text = target === 'ink' && !old ? textAt(art.texts, tap, 0) : undefined;
+  if (text && text.color === present) {
+    return {
+      ...artOf(art),
+      texts: art.texts.map((each) => (each === text ? { ...text, color } : each)),
+    };
+  }
   const mask = target === 'ink' ? inkMaskAt(scene, tap) : paperMaskAt(scene, tap, closeGaps);
   if (!mask) return null;
 
-  const { art, masks } = scene;
   const id = newId();
   const fresh: Fill = {
     id,
@@ -40,6 +50,7 @@ export function fillAt(
     seedY: tap.y,
     maskPath: `masks/${id}.png`,
     bounds: { x: mask.x, y: mask.y, width: mask.width, height: mask.height },
+    solid: solidBoxes(mask),
     target,
   };
   masks.add(fresh.maskPath, imageOf(mask));

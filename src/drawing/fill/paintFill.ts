@@ -1,7 +1,7 @@
-import { BlendMode, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { BlendMode, ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Fill } from '../../types/frame';
-import type { RasterView } from '../../types/geometry';
+import type { Box, RasterView } from '../../types/geometry';
 import type { MaskLibrary } from '../render/MaskLibrary';
 
 /** Paints a fill of paper on the layer of fills, or a fill of ink on the layer of lines. */
@@ -30,9 +30,16 @@ export function paintFill(
     ]);
     const paint = Skia.Paint();
     paint.setAntiAlias(false);
-    paint.setColorFilter(tint);
     paint.setBlendMode(fill.target === 'ink' ? BlendMode.SrcATop : BlendMode.SrcOver);
+    paint.setColor(Skia.Color(fill.color));
     canvas.save();
+    // A plain rectangle is hundreds of times quicker than the same area through the mask.
+    for (const box of fill.solid ?? []) {
+      const pixels = wholePixelsOf(box, view);
+      canvas.drawRect(pixels, paint);
+      canvas.clipRect(pixels, ClipOp.Difference, false);
+    }
+    paint.setColorFilter(tint);
     canvas.translate(left, top);
     canvas.scale(view.scale, view.scale);
     canvas.drawImageOptions(mask, 0, 0, FilterMode.Linear, MipmapMode.None, paint);
@@ -40,4 +47,11 @@ export function paintFill(
     paint.dispose();
     tint.dispose();
   });
+}
+
+function wholePixelsOf({ x, y, width, height }: Box, view: RasterView): Box {
+  const [left, top, right, bottom] = [x, y, x + width, y + height].map((edge) =>
+    Math.round(edge * view.scale),
+  );
+  return { x: left - view.x, y: top - view.y, width: right - left, height: bottom - top };
 }

@@ -1,4 +1,5 @@
 import { BRUSH_SIZE_RANGE, FONT_SIZE_RANGE, MAX_TEXT_LENGTH } from '../../config/limits';
+import { MOST_SOLID_BOXES } from '../../drawing/fill/solidBoxes';
 import { BRUSH_STYLES, SHAPE_KINDS } from '../../types/frame';
 import type { Fill, FrameDrawing, Stroke, StrokePoint, TextItem } from '../../types/frame';
 import type { Box } from '../../types/geometry';
@@ -50,12 +51,21 @@ function isStroke(value: unknown): boolean {
   return size > 0 && (kind === 'brush' ? brushStyle !== null : kind === 'eraser' || !!points[1]);
 }
 
+const isBox = stored.objectWith<Box>({
+  x: isPlace,
+  y: isPlace,
+  width: isMaskSide,
+  height: isMaskSide,
+});
+const isBoxList = stored.listOf(isBox, { min: 0, max: MOST_SOLID_BOXES });
+
 const isFill = stored.objectWith<Fill>({
   ...markFields,
   seedX: isPlace,
   seedY: isPlace,
   maskPath: stored.isPngPath,
-  bounds: stored.objectWith<Box>({ x: isPlace, y: isPlace, width: isMaskSide, height: isMaskSide }),
+  bounds: isBox,
+  solid: (value) => value === undefined || isBoxList(value),
   target: stored.oneOf(['paper', 'ink']),
 });
 

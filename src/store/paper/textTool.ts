@@ -1,5 +1,6 @@
 import { withText } from '../../animation/texts';
 import { textAt } from '../../drawing/render/text';
+import { textShows } from '../../drawing/render/textShows';
 import type { TextItem } from '../../types/frame';
 import type { Point } from '../../types/geometry';
 import { newId } from '../../utils/ids';
@@ -16,7 +17,8 @@ const GRAB_SLACK = 12;
 export const textTool: Tool = ({ store, project, art, edit, previewText }, start) => {
   const { sample: first, screenScale } = start;
   const { textDraft, color } = store.getState().tools;
-  const grabbed = textAt(textDraft ? [textDraft] : art.texts, first, GRAB_SLACK / screenScale);
+  const texts = textDraft ? [textDraft] : art.texts.filter((text) => textShows(art, text));
+  const grabbed = textAt(texts, first, GRAB_SLACK / screenScale);
   if (!grabbed && !isOnPaper(first, project)) return null;
 
   const blank = { id: newId(), order: 0, text: '', rotation: 0, fontSize: NEW_FONT_SIZE, color };
