@@ -5,6 +5,7 @@ import {
   expectOnPaper,
   pixelsOf,
   press,
+  reopen,
   startDrawing,
   test,
 } from './helpers/app';
@@ -77,4 +78,15 @@ test('text is written, moved and deleted, each as one undo step', async ({ page 
     await press(page, 'editor-undo');
     await expectInk(...halves);
   }
+});
+
+test('a text that is still being typed survives a reload', async ({ page }) => {
+  const hands = await startDrawing(page);
+  await press(page, 'editor-tool-text');
+  await hands.tap([540, 300]);
+  await page.getByTestId('text-input').fill('Hello');
+  await reopen(page);
+  await press(page, 'editor-tool-text');
+  await hands.tap([540, 300]);
+  await expect(page.getByTestId('text-input')).toHaveValue('Hello');
 });

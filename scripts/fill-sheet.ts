@@ -1,4 +1,4 @@
-// Renders the picture of docs/fill.md: a drawing, the same after one tap a colour, and a close-up.
+// Renders the fill picture of docs/drawing.md: a drawing, the same filled, and a close-up.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 import { circle, TestFrame, through } from '../src/__tests__/helpers/fillScene';

@@ -20,8 +20,8 @@ const mapValues = (object, convert) =>
  * A phone's UI runtime, as far as Node can be one. A worklet is rebuilt from its own source in a
  * fresh context and sees only copies of what it captured, so what throws there throws here.
  */
-export function createUiRuntime() {
-  const context = vm.createContext({ console, performance });
+export function createUiRuntime(globals = {}) {
+  const context = vm.createContext({ console, performance, ...globals });
   const copies = new WeakMap();
   const originals = new WeakMap();
   /** The names of the worklets that have run. */

@@ -7,6 +7,7 @@ import { rescue } from '../../services/storage/rescue';
 import { StorageError } from '../../services/storage/StorageError';
 import type { FrameDrawing } from '../../types/frame';
 import { runInSlices } from '../../utils/steps';
+import { finishText } from '../paper/finishText';
 import { projectClosed, projectOpened, saveFailedChanged } from '../projectSlice';
 import type { ProjectState } from '../projectSlice';
 import type { AppStore } from '../store';
@@ -48,7 +49,7 @@ export class ProjectSession {
     this.thumbnails = new FrameThumbnails(store, this.record, this.frames, this.pen);
     store.dispatch(projectOpened(project));
     this.seen = store.getState().project;
-    this.stopWatching = [store.subscribe(() => this.notice()), rescue.watch(() => this.unsaved())];
+    this.stopWatching = [store.subscribe(() => this.notice()), rescue.watch(() => this.lastWork())];
   }
 
   /**
@@ -125,6 +126,12 @@ export class ProjectSession {
   private async prepare(drawing: FrameDrawing): Promise<void> {
     await this.pen.wait();
     await runInSlices(prepareFrameText(drawing), undefined, this.pen.wait);
+  }
+
+  /** The page is going, so a text that is still being typed counts too. */
+  private lastWork(): SavePlan | null {
+    finishText(this.store);
+    return this.unsaved();
   }
 
   private unsaved(): SavePlan | null {
