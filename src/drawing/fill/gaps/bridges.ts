@@ -46,8 +46,8 @@ export function layBridges(ink: Picture, openings: Opening[]): Bridge[] {
       pixels[crossing.middle] = numbered(BRIDGE_MIDDLE, bridges.length);
       pixels[crossing.sides[0]] = pixels[crossing.sides[1]] = BESIDE_BRIDGE;
     }
-    const { from, to, width, continuesLine } = opening;
-    bridges.push({ from, to, width, continuesLine, span, crossing });
+    const { from, to, width, continuesLine, joinsEnds } = opening;
+    bridges.push({ from, to, width, continuesLine, joinsEnds, span, crossing });
   }
   return bridges;
 }

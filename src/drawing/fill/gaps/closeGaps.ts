@@ -16,6 +16,7 @@ import type { Room } from './rooms';
 const POCKET_RATIOS = [3, 1.2, 0.6, 1 / 3];
 /** All of a shape's openings together, against its width. */
 const MOST_OPENNESS = 0.7;
+const SIDE_GAP_WEIGHT = 2;
 
 /** A bridge and the rooms on its two sides. It falls when they become one. */
 interface Divide {
@@ -75,19 +76,28 @@ function openPockets(divides: Divide[]): Divide[] {
   return left;
 }
 
+/** A shape drawn in several strokes is open at its corners; chance marks meet each other's sides. */
+function opennessOf(bridges: Bridge[]): number {
+  const sideWeight = bridges.length > 2 ? SIDE_GAP_WEIGHT : 1;
+  return bridges.reduce(
+    (sum, { width, continuesLine, joinsEnds }) =>
+      sum + width * (continuesLine ? 0.5 : joinsEnds ? 1 : sideWeight),
+    0,
+  );
+}
+
 /** A clearing is a room that scattered marks happen to surround, open in too many places. */
 function openClearings(divides: Divide[]): Divide[] {
   for (let hasChanged = true; hasChanged;) {
     hasChanged = false;
     const left = standing(divides).filter(({ bridge }) => bridge.width > SMALL_BREAK);
-    const openness = new Map<Room, number>();
+    const doors = new Map<Room, Bridge[]>();
     for (const { bridge, first, second } of left) {
-      for (const room of [first, second])
-        openness.set(
-          room,
-          (openness.get(room) ?? 0) + bridge.width * (bridge.continuesLine ? 0.5 : 1),
-        );
+      for (const room of [first, second]) {
+        if (!doors.get(room)?.push(bridge)) doors.set(room, [bridge]);
+      }
     }
+    const openness = new Map([...doors].map(([room, bridges]) => [room, opennessOf(bridges)]));
     for (const divide of left) {
       if (!stands(divide)) continue;
       const { first, second } = divide;

@@ -29,6 +29,8 @@ export interface Opening {
   width: number;
   /** It joins two ends that point at each other. */
   continuesLine: boolean;
+  /** It runs from one end to another, as at a corner, and not into the side of a line. */
+  joinsEnds: boolean;
 }
 
 interface Searcher extends LineEnd {
@@ -95,7 +97,7 @@ function pairUp(ink: Picture, from: Searcher, to: Searcher, openings: Opening[])
   const crossesOtherInk = march(ink, from, way, hit, distance, true) < distance - 1;
   if (crossesOtherInk) return;
   const continuesLine = Math.min(fromAim, toAim) > STRAIGHT_AHEAD;
-  openings.push({ from, to, width: hit - exit, continuesLine });
+  openings.push({ from, to, width: hit - exit, continuesLine, joinsEnds: true });
   from.partners.push({ way, distance: distance - 2 * to.reach - 4 });
   to.partners.push({ way: back, distance: distance - 2 * from.reach - 4 });
 }
@@ -113,7 +115,13 @@ function reachNearestInk(ink: Picture, end: Searcher, openings: Opening[]): void
     const index = indexAt(ink, { x: end.x + way.x * hit, y: end.y + way.y * hit });
     const isAhead = cosine(way, heading) > STRAIGHT_AHEAD;
     if (ink.pixels[index] === BORDER && !(isAhead && width <= WIDEST_GAP_AT_EDGE)) return;
-    openings.push({ from: end, to: pointAt(ink, index), width, continuesLine: false });
+    openings.push({
+      from: end,
+      to: pointAt(ink, index),
+      width,
+      continuesLine: false,
+      joinsEnds: false,
+    });
   });
 }
 
