@@ -93,7 +93,7 @@ export function colorName([red, green, blue]: number[]) {
 }
 
 /** What the screen shows at these paper positions. */
-export async function colorsOnPaper(page: Page, spots: number[][], paperWidth = 1080) {
+async function colorsOnPaper(page: Page, spots: number[][], paperWidth = 1080) {
   const box = (await page.getByTestId('editor-paper').boundingBox())!;
   const screen = pixelsOf(await page.screenshot());
   const [scale, density] = [box.width / paperWidth, screen.width / page.viewportSize()!.width];

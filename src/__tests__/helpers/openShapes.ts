@@ -7,7 +7,7 @@ export const SHAPE_PAPER = { width: 640, height: 640 };
 const MIDDLE = 320;
 
 /** Random numbers in a range, the same for the same seed. */
-export function seededRandom(seed: number) {
+function seededRandom(seed: number) {
   let count = 0;
   return (from: number, to: number) => from + (to - from) * latticeRandom(seed, count++, 4);
 }

@@ -69,7 +69,7 @@ export function startApp(files = createDeviceFiles()) {
 }
 
 /** All that a user could see of the open project, without the ids, which differ from run to run. */
-export async function contentOf({ state, session }) {
+async function contentOf({ state, session }) {
   const { project } = state();
   const frames = [];
   for (const frameId of project.frameOrder) {

@@ -2,7 +2,7 @@ import type { Point } from '../../types/geometry';
 import type { Piece } from './Template';
 
 export const INK = '#1F2937';
-export const LINE_SIZE = 14;
+const LINE_SIZE = 14;
 export const TURN = Math.PI * 2;
 
 const POINT_SPACING = 6;

@@ -26,7 +26,7 @@ export function holdsStroke(
   return false;
 }
 
-export function layersMarkedBy({ style }: LiveLayer): readonly ShownLayer[] {
+function layersMarkedBy({ style }: LiveLayer): readonly ShownLayer[] {
   return style.kind === 'eraser' ? SHOWN_LAYERS : ['lines'];
 }
 

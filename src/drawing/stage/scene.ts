@@ -34,7 +34,7 @@ export function requestLayers(
   return drawing && view ? layers.map((layer) => ({ drawing, view, layer, need })) : [];
 }
 
-export function skinView({ offset }: StageSkin, views: StageViews): RasterView {
+function skinView({ offset }: StageSkin, views: StageViews): RasterView {
   return Math.abs(offset) === 1 ? views.fit : views.farSkin;
 }
 

@@ -1,7 +1,7 @@
 // Every rule about what is free and what needs Pro.
 import type { ProFeature } from '../../types/pro';
 
-export const FREE_PROJECT_LIMIT = 1;
+const FREE_PROJECT_LIMIT = 1;
 export const FREE_MAX_SIDE = 720;
 
 const FORMAT_FEATURES = {

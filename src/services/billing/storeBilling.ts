@@ -3,7 +3,7 @@ import type { Billing, BillingFailure, BillingResult } from './BillingContract';
 import type { PurchaseReply, StoreClient } from './StoreClient';
 
 /** The one product, under this id in both stores. */
-export const PRO_PRODUCT_ID = 'flipbook_pro';
+const PRO_PRODUCT_ID = 'flipbook_pro';
 
 function failure(cause: BillingFailure['cause'], message: string): BillingFailure {
   return { outcome: 'failed', cause, message };

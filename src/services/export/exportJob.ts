@@ -27,7 +27,7 @@ export interface ExportRequest {
 // Jobs share a folder and a video encoder, and a cancelled one may still be winding down.
 let lastJob: Promise<unknown> = Promise.resolve();
 
-export function wantedSide(paper: Size, { format, fullSize }: ExportOptions): number {
+function wantedSide(paper: Size, { format, fullSize }: ExportOptions): number {
   if (format === 'pdf') return PRINT_SIDE;
   return fullSize ? Math.max(paper.width, paper.height) : FREE_MAX_SIDE;
 }

@@ -30,7 +30,7 @@ export interface Film {
   reel<Picture>(develop: (image: SkImage) => Picture): Reel<Picture>;
 }
 
-export function exportView(
+function exportView(
   paper: Size,
   { format, maxSide }: Pick<ExportJob, 'format' | 'maxSide'>,
 ): RasterView {

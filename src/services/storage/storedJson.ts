@@ -2,7 +2,7 @@
 import type { Range } from '../../config/limits';
 import { StorageError } from './StorageError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export type Check = (value: unknown) => boolean;
 

@@ -1,6 +1,6 @@
-export const QUIET_MS = 1000;
-export const LONGEST_WAIT_MS = 5000;
-export const RETRY_MS = 3000;
+const QUIET_MS = 1000;
+const LONGEST_WAIT_MS = 5000;
+const RETRY_MS = 3000;
 /** With this little of the longest wait left, a lift saves at once rather than under the next stroke. */
 const LAST_LIFT_MS = 1500;
 
