@@ -1,15 +1,14 @@
 import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas, SkPaint, SkPicture, SkSurface } from '@shopify/react-native-skia';
-import type { Stroke, StrokePoint } from '../../types/frame';
+import type { StrokePoint } from '../../types/frame';
 import type { RasterView } from '../../types/geometry';
+import type { StrokeStyle } from '../brushes/brushes';
 import { LiveInk } from '../brushes/LiveInk';
 import { addCellsUnder } from './cells';
 import type { Cell } from './cells';
 import { recordPicture } from './recordPicture';
 import { TileSet } from './TileSet';
 import type { TileMeter } from './TileSet';
-
-export type StrokeStyle = Omit<Stroke, 'points'>;
 
 /** One stroke in tiles of its own, so that drawing it never waits for, or repaints, the frame. */
 export class LiveLayer {

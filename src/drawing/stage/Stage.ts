@@ -1,6 +1,7 @@
 import type { FrameDrawing, StrokePoint } from '../../types/frame';
 import type { RasterView, Size } from '../../types/geometry';
 import { SLICE_MS } from '../../utils/steps';
+import type { StrokeStyle } from '../brushes/brushes';
 import type { FillScene } from '../fill/FillScene';
 import type { LayerName } from '../render/layers';
 import type { MaskLibrary } from '../render/MaskLibrary';
@@ -8,7 +9,6 @@ import { wholePaperView } from '../render/pixels';
 import type { EraserRing } from './eraserRing';
 import type { LayerRaster } from './LayerRaster';
 import { LiveLayer } from './LiveLayer';
-import type { StrokeStyle } from './LiveLayer';
 import { holdsStroke, Planes } from './Planes';
 import type { ShowPlane } from './Planes';
 import { RasterCache } from './RasterCache';

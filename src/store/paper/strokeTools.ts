@@ -1,8 +1,8 @@
 import { artOf, nextOrder } from '../../animation/frames';
+import type { StrokeStyle } from '../../drawing/brushes/brushes';
 import { StrokeBuilder } from '../../drawing/input/StrokeBuilder';
 import { wholePaperView } from '../../drawing/render/pixels';
 import { cellsOfItem } from '../../drawing/stage/cells';
-import type { StrokeStyle } from '../../drawing/stage/LiveLayer';
 import type { StrokePoint } from '../../types/frame';
 import type { InputSample } from '../../types/input';
 import { newId } from '../../utils/ids';
