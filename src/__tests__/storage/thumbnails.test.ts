@@ -3,7 +3,7 @@ import { decodeImage, readRgba } from '../../drawing/render/pixels';
 import { coverUri } from '../../services/storage/thumbnails';
 import { undone } from '../../store/projectSlice';
 import { disk } from '../helpers/phoneFiles';
-import { startApp } from '../helpers/projects';
+import { levelStroke, startApp } from '../helpers/projects';
 
 const [WHITE, BLACK, RED] = ['ffffffff', '000000ff', 'ff0000ff'];
 
@@ -114,4 +114,14 @@ test.each([
   await watch();
   expect(colorsAt([540])).toEqual([RED]);
   expect(disk.files.get(uri)).toEqual(whole);
+});
+
+test('a marker shows on a fill as it does on the paper', async () => {
+  app.fill(1);
+  await settle();
+  const marker = { ...levelStroke(540, 2), brushStyle: 'marker', color: '#0000FF', size: 80 };
+  app.edit(frameId, () => ({ strokes: [marker] }));
+  await settle();
+  const [color] = colorsAt([540]);
+  expect(parseInt(color.slice(4, 6), 16)).toBeGreaterThan(100);
 });

@@ -1,4 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { brushOf } from '../../drawing/brushes/brushes';
 import { paintLayer } from '../../drawing/render/layers';
 import { MaskLibrary } from '../../drawing/render/MaskLibrary';
 import { decodeImage, makeSurface, wholePaperView } from '../../drawing/render/pixels';
@@ -47,11 +48,13 @@ export function cacheThumbnail(
 /** Null unless `art` is `before` with nothing but more ink on top. */
 function strokesAdded(before: FrameArt, art: FrameArt): Stroke[] | null {
   const added = art.strokes.slice(before.strokes.length);
+  const hasFills = art.fills.length > 0;
   const onlyAdded =
     art.fills === before.fills &&
     art.texts === before.texts &&
     before.strokes.every((stroke, index) => stroke === art.strokes[index]) &&
-    added.every(({ kind }) => kind !== 'eraser');
+    // A stain would darken the fills of a flat picture, which its own layer keeps it from.
+    added.every((stroke) => stroke.kind !== 'eraser' && !(hasFills && brushOf(stroke).stains));
   return onlyAdded ? added : null;
 }
 
