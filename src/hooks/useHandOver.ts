@@ -3,6 +3,7 @@ import { strings } from '../i18n';
 import { saveToPhotos } from '../services/saveToPhotos';
 import { shareFile } from '../services/shareFile';
 import type { ExportedFile } from '../types/export';
+import { causeOf } from '../utils/causeOf';
 
 interface Outcome {
   tone: 'success' | 'warning';
@@ -26,8 +27,7 @@ export function useHandOver(file: ExportedFile): HandOver {
     try {
       await request();
     } catch (error) {
-      const cause = error instanceof Error ? error.message : String(error);
-      setOutcome({ tone: 'warning', message: strings.export.handOverFailed(cause) });
+      setOutcome({ tone: 'warning', message: strings.export.handOverFailed(causeOf(error)) });
     }
     busy.current = false;
   }

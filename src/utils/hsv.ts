@@ -1,3 +1,5 @@
+import { hexChannels } from './hexChannels';
+
 /** Hue in degrees; saturation and value from 0 to 1. */
 export interface Hsv {
   hue: number;
@@ -17,7 +19,7 @@ export function hsvToHex({ hue, saturation, value }: Hsv): string {
 }
 
 export function hexToHsv(hex: string): Hsv {
-  const [red, green, blue] = [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
+  const [red, green, blue] = hexChannels(hex).map((level) => level / 255);
   const value = Math.max(red, green, blue);
   const chroma = value - Math.min(red, green, blue);
   if (chroma === 0) return { hue: 0, saturation: 0, value };

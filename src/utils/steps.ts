@@ -11,11 +11,16 @@ export function runAtOnce<Result>(steps: Steps<Result>): Result {
   }
 }
 
+/** Resolves once waiting touches and timers have had their turn. */
+export function nextTask(): Promise<void> {
+  return new Promise((resume) => setTimeout(resume, 0));
+}
+
 /** Lets touches and timers in between slices. An abort ends the work and rejects. */
 export async function runInSlices<Result>(
   steps: Steps<Result>,
   signal?: AbortSignal,
-  pause: () => Promise<void> = () => new Promise((resume) => setTimeout(resume, 0)),
+  pause: () => Promise<void> = nextTask,
 ): Promise<Result> {
   let sliceEnd = Date.now() + SLICE_MS;
   for (;;) {

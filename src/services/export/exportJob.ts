@@ -2,6 +2,7 @@ import { readRgba } from '../../drawing/render/pixels';
 import { strings } from '../../i18n';
 import type { ExportFormat, ExportJob, ExportOptions } from '../../types/export';
 import type { Size } from '../../types/geometry';
+import { causeOf } from '../../utils/causeOf';
 import { newId } from '../../utils/ids';
 import { FREE_MAX_SIDE, grantedExport } from '../billing/gates';
 import { ExportRefusal } from './ExportRefusal';
@@ -106,5 +107,5 @@ async function encode(film: Film, format: ExportFormat): Promise<string> {
 
 function explain(error: unknown): string {
   if (error instanceof ExportRefusal) return error.message;
-  return strings.export.failed(error instanceof Error ? error.message : String(error));
+  return strings.export.failed(causeOf(error));
 }

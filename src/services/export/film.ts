@@ -8,6 +8,7 @@ import type { ExportJob } from '../../types/export';
 import type { FrameArt, FrameDrawing } from '../../types/frame';
 import type { RasterView, Size } from '../../types/geometry';
 import type { Project } from '../../types/project';
+import { nextTask } from '../../utils/steps';
 import { makeReel, shotsOf } from './reel';
 import type { Reel } from './reel';
 import { withWatermark } from './watermark';
@@ -69,7 +70,7 @@ export function openFilm(
   async function afterShot(progress: number): Promise<void> {
     onProgress(progress);
     // Lets the bar move and Cancel be heard, even when every frame is quick.
-    await new Promise((resume) => setTimeout(resume, 0));
+    await nextTask();
     stopIfCancelled();
   }
 

@@ -1,3 +1,5 @@
+import { nextTask } from '../../utils/steps';
+
 /** Lets background work keep out of the pen's way, since they share one thread. */
 export class PenRest {
   private lifted: Promise<void> | null = null;
@@ -20,7 +22,7 @@ export class PenRest {
   readonly wait = async (): Promise<void> => {
     do {
       await this.lifted;
-      await new Promise((resume) => setTimeout(resume, 0));
+      await nextTask();
     } while (this.lifted);
   };
 }

@@ -1,6 +1,7 @@
 import { quantize } from 'gifenc';
 import type { Rgb } from 'gifenc';
 import type { Size } from '../../../types/geometry';
+import { hexChannels } from '../../../utils/hexChannels';
 import { packedPixels } from '../changedBox';
 
 const PALETTE_SIZE = 256;
@@ -26,12 +27,11 @@ export interface PaletteSources {
 
 export const packColor = ([red, green, blue]: Rgb): number => red | (green << 8) | (blue << 16);
 const unpackColor = (color: number): Rgb => [0, 8, 16].map((shift) => (color >> shift) & 0xff);
-const parseHex = (hex: string): Rgb => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
 /** gifenc averages close colours, so it picks only the blends; paper, inks and flats go in as is. */
 export function buildPalette({ paper, inks, samples, size }: PaletteSources): Rgb[] {
-  const paperRgb = parseHex(paper);
-  const inkRgbs = inks.map(parseHex);
+  const paperRgb = hexChannels(paper);
+  const inkRgbs = inks.map(hexChannels);
   const { flats, blends } = survey(samples, size);
   const wanted = new Set([...[paperRgb, ...inkRgbs].map(packColor), ...flats]);
   const exact = [...wanted].slice(0, MAX_EXACT_COLORS);

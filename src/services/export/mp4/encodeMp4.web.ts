@@ -1,5 +1,6 @@
 import { strings } from '../../../i18n';
 import type { Size } from '../../../types/geometry';
+import { nextTask } from '../../../utils/steps';
 import { ExportRefusal } from '../ExportRefusal';
 import type { Reel } from '../reel';
 import { bitRateFor } from './bitRate';
@@ -48,7 +49,7 @@ export async function encodeMp4(
           frame.close();
         }
         while (encoder.encodeQueueSize > MAX_QUEUED_FRAMES) {
-          await new Promise((resume) => setTimeout(resume, 0));
+          await nextTask();
         }
       }
     });
